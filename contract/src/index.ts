@@ -1,0 +1,16 @@
+export * from './calls';
+export * from './enums';
+export * from './errors';
+export * from './limits';
+export * from './routes';
+export * from './rules/cues';
+export * from './rules/days';
+export * from './rules/link';
+export * from './rules/phone';
+export * from './rules/publishing';
+export * from './rules/text';
+export * from './rules/watching';
+export { check, type Checked, id as idField, parse } from './schemas/fields';
+export * from './schemas/inputs';
+export type * from './schemas/resources';
+export * from './video-failures';

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+// Playwright's own Chromium cannot decode H.264, so tests use the system's.
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .map((dir) => join(dir, 'chromium'))
+    .find(existsSync);
+
+/** A browser that blocks popups and autoplay as a viewer's does. */
+export const launchOptions: LaunchOptions = {
+  executablePath,
+  ignoreDefaultArgs: ['--disable-popup-blocking'],
+  args: [
+    '--autoplay-policy=document-user-activation-required',
+    '--disable-quic',
+    // Nothing under test may leave the machine.
+    '--host-resolver-rules=MAP * ~NOTFOUND , EXCLUDE 127.0.0.1 , EXCLUDE localhost',
+  ],
+};
+
+export const phone = {
+  viewport: { width: 390, height: 844 },
+  isMobile: true,
+  hasTouch: true,
+  locale: 'en-IN',
+  timezoneId: 'Asia/Kolkata',
+  colorScheme: 'dark',
+} satisfies BrowserContextOptions;

@@ -1,0 +1,55 @@
+import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+
+import { checkedKey, type Storage } from './storage';
+
+export interface S3Settings {
+  bucket: string;
+  region: string;
+  /** For any server but Amazon's. */
+  endpoint?: string | undefined;
+  /** Without keys, the SDK looks for credentials in its usual places. */
+  accessKeyId?: string | undefined;
+  secretAccessKey?: string | undefined;
+}
+
+export function s3Storage(settings: S3Settings): Storage {
+  const { bucket, region, endpoint, accessKeyId, secretAccessKey } = settings;
+  const client = new S3({
+    region,
+    ...(endpoint && { endpoint, forcePathStyle: true }),
+    ...(accessKeyId && secretAccessKey && { credentials: { accessKeyId, secretAccessKey } }),
+    // The SDK would otherwise wait for ever on a server that has stopped answering.
+    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
+  });
+
+  return {
+    async put(key, bytes) {
+      await client.putObject({ Bucket: bucket, Key: checkedKey(key), Body: bytes });
+    },
+
+    async get(key) {
+      try {
+        const { Body } = await client.getObject({ Bucket: bucket, Key: checkedKey(key) });
+        const bytes = (await Body?.transformToByteArray()) ?? new Uint8Array();
+        return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
+        throw error;
+      }
+    },
+
+    async remove(key) {
+      await client.deleteObject({ Bucket: bucket, Key: checkedKey(key) });
+      const pages = paginateListObjectsV2({ client }, { Bucket: bucket, Prefix: `${key}/` });
+      for await (const { Contents = [] } of pages) {
+        if (Contents.length === 0) continue;
+        const { Errors = [] } = await client.deleteObjects({
+          Bucket: bucket,
+          Delete: { Objects: Contents.map(({ Key }) => ({ Key })), Quiet: true },
+        });
+        // S3 answers 200 even when it has kept some of them.
+        if (Errors.length > 0) throw new Error(`S3 kept ${Errors.length}: ${Errors[0]?.Code}`);
+      }
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import { Refusal } from '@microdrama/contract';
+import { eq } from 'drizzle-orm';
+
+import type { Db } from '../platform/database/database';
+import { transact } from '../platform/database/transaction';
+import { accounts } from './tables';
+
+/**
+ * A transaction that cannot overlap its user's deletion: it commits first, or it is refused with
+ * `account_deleted`. `work` runs again after a deadlock.
+ */
+export const writeAs = <T>(db: Db, userId: string, work: (tx: Db) => Promise<T>): Promise<T> =>
+  transact(db, async (tx) => {
+    const [account] = await tx
+      .select({ userId: accounts.userId })
+      .from(accounts)
+      .where(eq(accounts.userId, userId))
+      .for('key share');
+    if (!account) throw new Refusal('account_deleted');
+    return work(tx);
+  });

@@ -1,0 +1,46 @@
+import { index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+
+import { accountId } from '../auth/tables';
+import { instantNow, randomId } from '../platform/database/columns';
+import { episodes } from '../studio/tables';
+
+// A row outlives its episode until the sweep has removed its files.
+const episodeId = () => uuid().references(() => episodes.id, { onDelete: 'set null' });
+
+export const videoAssets = pgTable(
+  'video_assets',
+  {
+    id: randomId(),
+    ownerId: accountId().notNull(),
+    episodeId: episodeId(),
+    createdAt: instantNow(),
+  },
+  (table) => [index().on(table.ownerId), index().on(table.episodeId)],
+);
+
+/** An episode's pending video, from its first byte until it is ready or has failed. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: randomId(),
+    ownerId: accountId().notNull(),
+    episodeId: episodeId().unique('uploads_episode_unique'),
+    size: integer().notNull(),
+    received: integer().notNull().default(0),
+    attempts: integer().notNull().default(0),
+    touchedAt: instantNow(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
+
+export const uploadParts = pgTable(
+  'upload_parts',
+  {
+    uploadId: uuid()
+      .notNull()
+      .references(() => uploads.id, { onDelete: 'cascade' }),
+    startByte: integer().notNull(),
+    fileId: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.uploadId, table.startByte] })],
+);

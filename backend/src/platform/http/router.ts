@@ -1,0 +1,101 @@
+import {
+  genres,
+  idField,
+  parse,
+  Refusal,
+  type RouteBody,
+  type RouteName,
+  type RouteParams,
+  type RouteQuery,
+  type RouteReply,
+  routes,
+  type RouteSpec,
+} from '@microdrama/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { Services } from '../services';
+import type { Caller, Claims } from './caller';
+import { publicOrigin } from './origin';
+
+export interface Call<Name extends RouteName, Who = Caller> {
+  caller: Who;
+  params: RouteParams<Name>;
+  query: RouteQuery<Name>;
+  body: RouteBody<Name>;
+  origin: string;
+  request: FastifyRequest;
+}
+
+type Handler<Name extends RouteName, Who> = (
+  call: Call<Name, Who>,
+) => Promise<RouteReply<Name> extends undefined ? unknown : RouteReply<Name>>;
+
+type CallerOf<Name extends RouteName> = (typeof routes)[Name]['access'] extends 'anyone'
+  ? undefined
+  : Caller;
+
+const idParam = idField().required();
+
+/** A malformed id or genre names nothing, so it is `not_found`. */
+function readParams({ id, genre }: { id?: string; genre?: string }) {
+  if (id !== undefined) {
+    if (!idParam.isValidSync(id)) throw new Refusal('not_found');
+    return { id: id.toLowerCase() };
+  }
+  if (genre === undefined) return undefined;
+  if (!genres.some((known) => known === genre)) throw new Refusal('not_found');
+  return { genre };
+}
+
+/** Implements the contract's routes by name: access, parsing and status come from its table. */
+export function router(app: FastifyInstance, { auth, settings }: Services) {
+  function add<Name extends RouteName, Who>(
+    name: Name,
+    identify: (request: FastifyRequest) => Promise<Who>,
+    handler: Handler<Name, Who>,
+  ): void {
+    const spec: RouteSpec = routes[name];
+    const callers = new WeakMap<FastifyRequest, Who>();
+    app.route<{ Params: { id?: string; genre?: string } }>({
+      method: spec.method,
+      url: spec.path,
+      // Before the body is read, so that nobody unknown can make the server take one in.
+      async onRequest(request) {
+        callers.set(request, await identify(request));
+      },
+      async handler(request, reply) {
+        const result = await handler({
+          caller: callers.get(request),
+          params: readParams(request.params),
+          query: spec.query && (parse(spec.query, { ...(request.query as object) }) as unknown),
+          body: spec.body && (parse(spec.body, request.body ?? {}) as unknown),
+          origin: publicOrigin(settings, request),
+          request,
+        } as Call<Name, Who>);
+        reply.code(spec.reply ? (spec.creates ? 201 : 200) : 204);
+        reply.header('cache-control', 'no-store');
+        return spec.reply ? result : reply.send();
+      },
+    });
+  }
+
+  function route<Name extends RouteName>(name: Name, handler: Handler<Name, CallerOf<Name>>): void {
+    const { access }: RouteSpec = routes[name];
+    async function identify(request: FastifyRequest) {
+      const caller = access === 'anyone' ? undefined : await auth.authenticate(request);
+      if (access === 'reviewer' && caller?.role !== 'reviewer') throw new Refusal('forbidden');
+      return caller as CallerOf<Name>;
+    }
+    add(name, identify, handler);
+  }
+
+  /** For a hot route whose own statement checks that the caller's session still exists. */
+  route.withClaims = <Name extends RouteName>(name: Name, handler: Handler<Name, Claims>): void => {
+    add(name, (request) => auth.readClaims(request), handler);
+  };
+
+  /** For a route that decides for itself who may call it. */
+  route.identifiedBy = add;
+
+  return route;
+}

@@ -1,0 +1,45 @@
+import { eventTypes } from '@microdrama/contract';
+import { date, index, integer, pgEnum, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+
+import { accountId } from '../auth/tables';
+import { instant } from '../platform/database/columns';
+
+export const eventType = pgEnum('event_type', eventTypes);
+
+/** No foreign keys: an event outlives its user, series, episode and cue. */
+export const events = pgTable('events', {
+  id: uuid().primaryKey(),
+  type: eventType().notNull(),
+  seriesId: uuid().notNull(),
+  episodeId: uuid(),
+  cueId: uuid(),
+  at: instant().notNull(),
+});
+
+/** Each event's user, kept apart because deleting rows is far quicker than rewriting events. */
+export const eventUsers = pgTable(
+  'event_users',
+  { userId: accountId().notNull(), eventId: uuid().notNull() },
+  (table) => [index().on(table.userId)],
+);
+
+// Below, a subject is a series or an episode, and a day is one in Asia/Kolkata.
+
+/** Lets a view count once a day. */
+export const dailyViews = pgTable(
+  'daily_views',
+  { userId: accountId().notNull(), subjectId: uuid().notNull(), day: date().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.subjectId, table.day] })],
+);
+
+export const dailyCounts = pgTable(
+  'daily_counts',
+  {
+    subjectId: uuid().notNull(),
+    day: date().notNull(),
+    views: integer().notNull().default(0),
+    plays: integer().notNull().default(0),
+    cueClicks: integer().notNull().default(0),
+  },
+  (table) => [primaryKey({ columns: [table.subjectId, table.day] })],
+);

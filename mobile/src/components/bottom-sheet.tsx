@@ -1,0 +1,158 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { t } from '@/i18n';
+import { centredColumn, colors, motion, radius, sizes, space } from '@/theme';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+
+const RISE = { duration: motion.riseMs, easing: Easing.out(Easing.cubic) };
+const CLOSE_DISTANCE = 80;
+const CLOSE_SPEED = 800;
+
+interface Props {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  /** `fill` gives a tall sheet for a list of its own. Otherwise it fits its content, and scrolls. */
+  layout?: 'fit' | 'fill';
+  children: ReactNode;
+}
+
+export function BottomSheet({ open, title, onClose, layout, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  // It stays mounted while it sinks.
+  const [mounted, setMounted] = useState(open);
+  if (open && !mounted) setMounted(true);
+
+  const risen = useSharedValue(0);
+  const dragged = useSharedValue(0);
+  const height = useSharedValue(window.height);
+
+  useEffect(() => {
+    if (!mounted) return;
+    if (open) dragged.set(0);
+    risen.set(
+      withTiming(open ? 1 : 0, RISE, (finished) => {
+        if (finished && !open) scheduleOnRN(setMounted, false);
+      }),
+    );
+  }, [open, mounted, risen, dragged]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => dragged.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_SPEED) scheduleOnRN(onClose);
+      // Back to rest also when asked to close, since the owner may keep it open.
+      dragged.set(withTiming(0, RISE));
+    });
+
+  const fading = useAnimatedStyle(() => ({ opacity: risen.get() }));
+  const sliding = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - risen.get()) * height.get() + dragged.get() }],
+  }));
+
+  if (!mounted) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.window}>
+        <Animated.View style={[styles.scrim, fading]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.window} />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.dock, { paddingTop: insets.top + space.xxl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}
+            style={[
+              styles.sheet,
+              { paddingBottom: insets.bottom },
+              layout === 'fill' && { height: window.height * 0.7 },
+              sliding,
+            ]}
+          >
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.grip} />
+                <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+              </View>
+            </GestureDetector>
+            {layout === 'fill' ? (
+              children
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            )}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  dock: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'box-none' },
+  sheet: {
+    ...centredColumn,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.panel,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: sizes.gutter,
+    paddingRight: space.xs,
+  },
+  grip: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  title: { flex: 1 },
+  body: { gap: space.lg, padding: sizes.gutter, paddingTop: space.sm },
+});

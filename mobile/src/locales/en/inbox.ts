@@ -1,0 +1,8 @@
+export const inbox = {
+  empty: 'Nothing new',
+  emptyHint: 'New episodes of your favorites and announcements arrive here.',
+  markAllRead: 'Mark all as read',
+  itemLabel: '%{title}. %{body}. %{time}',
+  unreadLabel: 'Unread. %{title}. %{body}. %{time}',
+  channel: 'Updates and announcements',
+};

@@ -1,0 +1,10 @@
+import { account } from './account';
+import { catalog } from './catalog';
+import { common } from './common';
+import { errors } from './errors';
+import { inbox } from './inbox';
+import { player } from './player';
+import { review } from './review';
+import { studio } from './studio';
+
+export const en = { account, catalog, common, errors, inbox, player, review, studio };

@@ -1,19 +1,10 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
-// Playwright's own Chromium cannot decode H.264, so tests use the system's.
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((dir) => join(dir, 'chromium'))
-    .find(existsSync);
+import { chromiumPath } from '../../scripts/setup/programs.js';
 
 /** A browser that blocks popups and autoplay as a viewer's does. */
 export const launchOptions: LaunchOptions = {
-  executablePath,
+  executablePath: chromiumPath(),
   ignoreDefaultArgs: ['--disable-popup-blocking'],
   args: [
     '--autoplay-policy=document-user-activation-required',

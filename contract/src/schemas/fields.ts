@@ -4,30 +4,29 @@ import { type ErrorCode, isErrorCode, Refusal } from '../errors';
 import { limits } from '../limits';
 import { fitsLength, isStorable, tidyLine, tidyText, withoutInvisibles } from '../rules/text';
 
-// Each message here is an error code. Each transform starts from the original value, because
-// yup would otherwise coerce 5 to "5" and "5" to 5.
-const asSent = (_coerced: unknown, original: unknown) => original;
+// Each message in these schemas is an error code.
+
+/** yup's own transform turns 5 into "5", and throws on an object with a `toString` key. */
+function uncoerced<Schema extends yup.Schema>(schema: Schema): Schema {
+  schema.transforms = [];
+  return schema;
+}
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 export const text = (tidy: (typed: string) => string | null = (typed) => typed) =>
-  yup
-    .string()
-    .transform((_coerced: unknown, original: unknown) =>
-      typeof original === 'string' ? tidy(original) : original,
-    )
+  uncoerced(yup.string())
+    .transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value))
     .typeError('invalid')
     .test('storable', 'invalid', (value) => value == null || isStorable(value));
 
 export const number = () =>
-  yup
-    .number()
-    .transform(asSent)
+  uncoerced(yup.number())
     .typeError('invalid')
     .test('finite', 'invalid', (value) => value == null || Number.isFinite(value));
 
-export const flag = () => yup.boolean().transform(asSent).typeError('invalid');
+export const flag = () => uncoerced(yup.boolean()).typeError('invalid');
 
 export const choice = <T extends string>(options: readonly T[]) => text().oneOf(options, 'invalid');
 

@@ -1,0 +1,120 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['{contract,backend,mobile}/src/**/*.{ts,tsx}', 'backend/scripts/**/*.ts'];
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '*/testing/**'];
+
+/** `target` may import nothing under `from` but itself and the folders named. */
+const only = (from, target, allowed) => ({
+  target: `${from}/${target}`,
+  from,
+  except: [...new Set([target, ...allowed])].map((name) => `./${name}`),
+});
+
+const look = ['theme.ts', 'i18n.ts', 'locales'];
+const data = ['storage', 'api', 'sync'];
+const belowFeatures = [...look, ...data, 'components', 'pickers'];
+
+const zones = [
+  { target: 'contract', from: ['backend', 'mobile'] },
+  { target: 'backend', from: 'mobile' },
+  { target: 'mobile/src', from: 'backend' },
+  only('backend/src', 'platform', []),
+  { target: 'backend/src/*/**', from: ['backend/src/*/routes.ts', 'backend/src/{app,cli}.ts'] },
+  only('mobile/src', 'storage', []),
+  only('mobile/src', 'api', ['storage', ...look]),
+  only('mobile/src', 'sync', data),
+  only('mobile/src', 'locales', []),
+  only('mobile/src', 'components', look),
+  only('mobile/src', 'pickers', belowFeatures),
+  only('mobile/src', 'player', belowFeatures),
+  only('mobile/src', 'inbox', belowFeatures),
+  only('mobile/src', 'account', [...belowFeatures, 'inbox']),
+  only('mobile/src', 'catalog', [...belowFeatures, 'player']),
+  only('mobile/src', 'studio', [...belowFeatures, 'player']),
+  only('mobile/src', 'review', [...belowFeatures, 'player']),
+];
+
+const COPY_PROP =
+  '/^(title|subtitle|label|caption|message|placeholder|hint|alt|aria-label|accessibilityLabel|accessibilityHint)$/';
+const WORDS = '/[A-Za-z]{2}/';
+
+const literalCopy = [
+  `JSXText[value=${WORDS}]`,
+  `JSXElement > JSXExpressionContainer > Literal[value=${WORDS}]`,
+  `JSXElement > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
+  `JSXElement > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+  `JSXAttribute[name.name=${COPY_PROP}] > Literal[value=${WORDS}]`,
+  `JSXAttribute[name.name=${COPY_PROP}] > JSXExpressionContainer > Literal[value=${WORDS}]`,
+  `JSXAttribute[name.name=${COPY_PROP}] > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORDS}]`,
+  `Property[key.name=${COPY_PROP}] > Literal[value=/^[A-Z][a-z]/]`,
+].map((selector) => ({ selector, message: 'Put copy in src/locales and read it with t().' }));
+
+const rawColour = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Name the colour in src/theme.ts.',
+};
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'mobile/{ios,android}', '**/expo-env.d.ts']),
+  js.configs.recommended,
+  { files: ['{mobile,bench/playback/baselines}/**'], extends: [expo] },
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    plugins: { import: importPlugin },
+    languageOptions: { globals: globals.node },
+    settings: {
+      'import/extensions': ['.js', '.ts', '.tsx'],
+      'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import/ignore': ['node_modules'],
+      'import/resolver': {
+        typescript: {
+          project: ['tsconfig.json', 'mobile/tsconfig.json'],
+          noWarnOnMultipleProjects: true,
+        },
+      },
+    },
+    rules: { eqeqeq: ['error', 'smart'] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+      // An adapter often has nothing to await, yet must reject rather than throw.
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: [...TESTS, 'mobile/src/locales/**', 'mobile/src/theme.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...literalCopy, rawColour] },
+  },
+  {
+    files: ['mobile/testing/**', 'mobile/**/*.test.{ts,tsx}'],
+    languageOptions: { globals: globals.jest },
+    // Jest's module factories can only use require.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

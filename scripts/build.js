@@ -1,0 +1,4 @@
+import { buildCommand, buildWeb } from './setup/builds.js';
+
+buildWeb();
+await buildCommand();

@@ -1,0 +1,57 @@
+import { buildCommand, buildWeb, expo, mobile } from './setup/builds.js';
+import { installPackages } from './setup/packages.js';
+import { installPrograms } from './setup/programs.js';
+import { announce, giveUp, root, run } from './setup/shell.js';
+
+const npx = (/** @type {string} */ line, cwd = root) => {
+  run(['npx', ...line.split(' ')], { cwd });
+};
+
+/** @type {Record<string, () => void>} */
+const checks = {
+  format: () => {
+    npx('prettier --check .');
+  },
+  types: () => {
+    npx('tsc -p .');
+    // Writes the types of the app's routes.
+    expo(['customize', 'tsconfig.json']);
+    npx('tsc -p mobile');
+  },
+  lint: () => {
+    npx('eslint . --max-warnings 0');
+  },
+  backend: () => {
+    npx('vitest run --project contract --project postgres --project stand-in');
+  },
+  app: () => {
+    npx('jest', mobile);
+  },
+  browser: () => {
+    buildWeb();
+    npx('playwright test');
+  },
+  hermes: () => {
+    expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/hermes'], {
+      EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    });
+  },
+};
+
+const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(checks);
+const chosen = names.map((name) => ({
+  name,
+  check:
+    checks[name] ?? giveUp(`No check "${name}". Choose from: ${Object.keys(checks).join(', ')}`),
+}));
+
+installPrograms(['ffmpeg', 'postgres', 'chromium']);
+installPackages();
+await buildCommand();
+
+for (const { name, check } of chosen) {
+  announce(`Checking: ${name}`);
+  const started = Date.now();
+  check();
+  console.error(`✓ ${name} passed in ${Math.round((Date.now() - started) / 1000)} s`);
+}

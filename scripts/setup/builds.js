@@ -1,0 +1,49 @@
+import { join } from 'node:path';
+
+import { whenChanged } from './freshness.js';
+import { announce, root, run } from './shell.js';
+
+export const mobile = join(root, 'mobile');
+
+/** Runs Expo's command line with no account, telemetry or version look-up. */
+export function expo(/** @type {string[]} */ args, /** @type {NodeJS.ProcessEnv} */ env = {}) {
+  run(['npx', 'expo', ...args], {
+    cwd: mobile,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+}
+
+const WEB_INPUTS = [
+  'package-lock.json',
+  'contract/src',
+  'mobile/app.config.ts',
+  'mobile/assets',
+  'mobile/babel.config.js',
+  'mobile/src',
+];
+
+export function buildWeb() {
+  whenChanged('mobile/dist/.built-from', WEB_INPUTS, () => {
+    announce('Building the web app (a minute or two the first time)');
+    // The web build calls the server that it came from, whatever a phone build is told.
+    expo(['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: undefined });
+  });
+}
+
+/** One file with the contract inside it, so that the packed command needs no workspace. */
+export async function buildCommand() {
+  // Imported here because this module loads before the packages are installed.
+  const { build } = await import('esbuild');
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['backend/src/cli.ts'],
+    outdir: 'backend/dist',
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    packages: 'external',
+    alias: { '@microdrama/contract': './contract/src/index.ts' },
+  });
+}

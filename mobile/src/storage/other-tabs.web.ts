@@ -1,0 +1,8 @@
+/** Tabs share their storage. When another one changes this key, this tab starts over. */
+export function restartWhenChangedElsewhere(key: string, beforeRestart: () => void): void {
+  window.addEventListener('storage', (event) => {
+    if (event.key !== key) return;
+    beforeRestart();
+    window.location.reload();
+  });
+}

@@ -1,0 +1,118 @@
+import {
+  type ContinueCard,
+  continueTarget,
+  type Episode,
+  type FavoriteCard,
+  isCompleted,
+  latestWrite,
+  type SeriesCard,
+  type SeriesDetail,
+} from '@microdrama/contract';
+
+import type { LocalFavorite, LocalProgress, QueueState } from './write-queue';
+
+/** A list reply, with the number of batches that had been sent when it was asked for. */
+export interface Listed<Item> {
+  items: Item[];
+  batchesSent: number;
+}
+
+export function cardOf(series: SeriesCard): SeriesCard {
+  const { id, name, genre, thumbnailUrl, creatorUsername, episodeCount } = series;
+  return { id, name, genre, thumbnailUrl, creatorUsername, episodeCount };
+}
+
+function withLocalProgress(episode: Episode, write: LocalProgress | undefined): Episode {
+  // A position in a video that has since been replaced means nothing in the new one.
+  if (!write || write.videoAssetId !== episode.videoAssetId) return episode;
+  const { positionSec, updatedAt } = write;
+  const completed = isCompleted(positionSec, episode.durationMs);
+  const progress = latestWrite(episode.progress, { positionSec, completed, updatedAt });
+  return progress === episode.progress ? episode : { ...episode, progress };
+}
+
+/** The series as the server last gave it, with each later local write laid over it. */
+export function overlaySeries(
+  series: SeriesDetail,
+  progress: QueueState['progress'],
+  favorite: LocalFavorite | undefined,
+): SeriesDetail {
+  const { favoriteUpdatedAt } = series;
+  const held = favoriteUpdatedAt
+    ? { favorite: series.favorite, updatedAt: favoriteUpdatedAt }
+    : null;
+  const latest = favorite && latestWrite(held, favorite);
+  return {
+    ...series,
+    ...(latest && { favorite: latest.favorite, favoriteUpdatedAt: latest.updatedAt }),
+    episodes: series.episodes.map((episode) => withLocalProgress(episode, progress[episode.id])),
+  };
+}
+
+/**
+ * Writes that a list cannot reflect yet. For the others the list is right even by its silence:
+ * the series may have been finished on another device, or have left the catalog.
+ */
+const unseen = <Write>(writes: Record<string, Write>, queue: QueueState, batchesSent: number) =>
+  Object.entries(writes)
+    .filter(([key]) => (queue.sentIn[key] ?? Infinity) > batchesSent)
+    .map(([, write]) => write);
+
+const newestFirst = (a: string, b: string) => Date.parse(b) - Date.parse(a);
+
+export function overlayFavorites(listed: Listed<FavoriteCard>, queue: QueueState): FavoriteCard[] {
+  const cards = new Map(listed.items.map((card) => [card.id, card]));
+  for (const write of unseen(queue.favorites, queue, listed.batchesSent)) {
+    const held = cards.get(write.seriesId);
+    if (held && Date.parse(held.favoritedAt) >= Date.parse(write.updatedAt)) continue;
+    if (!write.favorite) cards.delete(write.seriesId);
+    else cards.set(write.seriesId, { ...(held ?? write.series), favoritedAt: write.updatedAt });
+  }
+  return [...cards.values()].sort((a, b) => newestFirst(a.favoritedAt, b.favoritedAt));
+}
+
+/** The card for a series whose latest viewing the server's list does not know of. */
+function localCard(
+  series: SeriesDetail,
+  held: ContinueCard | undefined,
+  queue: QueueState,
+  watchedAt: string,
+): ContinueCard | undefined {
+  const episodes = series.episodes.map((cached) => {
+    // The list may be newer than the cached series.
+    const listed = cached.id === held?.episode.id ? held.episode.progress : null;
+    const known = listed ? { ...cached, progress: latestWrite(cached.progress, listed) } : cached;
+    return withLocalProgress(known, queue.progress[cached.id]);
+  });
+  const episode = continueTarget(episodes);
+  return episode && { series: cardOf(series), episode, watchedAt };
+}
+
+export function overlayContinueWatching(
+  listed: Listed<ContinueCard>,
+  queue: QueueState,
+  cachedSeries: (id: string) => SeriesDetail | undefined,
+): ContinueCard[] {
+  const cards = new Map(
+    listed.items.map((card) => [
+      card.series.id,
+      { ...card, episode: withLocalProgress(card.episode, queue.progress[card.episode.id]) },
+    ]),
+  );
+  const oldestFirst = unseen(queue.progress, queue, listed.batchesSent).sort((a, b) =>
+    newestFirst(b.updatedAt, a.updatedAt),
+  );
+  const lastWatched = new Map(oldestFirst.map((write) => [write.seriesId, write.updatedAt]));
+
+  for (const [seriesId, watchedAt] of lastWatched) {
+    const held = cards.get(seriesId);
+    if (held && Date.parse(held.watchedAt) >= Date.parse(watchedAt)) continue;
+    const series = cachedSeries(seriesId);
+    const card = series
+      ? localCard(series, held, queue, watchedAt)
+      : held && { ...held, watchedAt };
+    if (card) cards.set(seriesId, card);
+    else cards.delete(seriesId);
+  }
+  return [...cards.values()].sort((a, b) => newestFirst(a.watchedAt, b.watchedAt));
+}

@@ -1,0 +1,67 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+import { toMs } from '@microdrama/contract';
+
+import { perSecond } from './frame-rate';
+import { planLadder, rungWithin, type Size } from './ladder';
+import { encodePicture } from './picture';
+import { writePlaylists } from './playlists';
+import { chooseSound, encodeSound, SOUND_FILE } from './sound';
+import { inspectSource, planTimeline } from './source';
+import { UnusableVideo } from './unusable-video';
+
+export const SEGMENT_SEC = 1;
+
+const BASE_TIME_LIMIT_SEC = 300;
+const TIME_LIMIT_PER_VIDEO_SEC = 8;
+
+export interface EncodeRequest {
+  input: string;
+  outputDir: string;
+  signal?: AbortSignal | undefined;
+  segmentSec?: number;
+  /** The ladder's short sides, largest first. */
+  shortSides?: readonly number[];
+}
+
+export interface EncodedVideo extends Size {
+  durationMs: number;
+}
+
+/**
+ * Turns a recording into an HLS ladder and a poster in `outputDir`. Throws `UnusableVideo` when the
+ * file is at fault, an error with the code ENOSPC when the disk is full, and the signal's reason
+ * when it is stopped.
+ */
+export async function encodeVideo(request: EncodeRequest): Promise<EncodedVideo> {
+  const { input, outputDir, segmentSec = SEGMENT_SEC } = request;
+  const overtime = new AbortController();
+  const signal = AbortSignal.any([overtime.signal, ...(request.signal ? [request.signal] : [])]);
+  const allow = (seconds: number) =>
+    setTimeout(() => overtime.abort(new UnusableVideo('processing_failed')), toMs(seconds));
+  const options = { signal, cwd: outputDir };
+
+  let timer = allow(BASE_TIME_LIMIT_SEC);
+  try {
+    await mkdir(outputDir, { recursive: true });
+    const source = await inspectSource(resolve(input), signal);
+    const sound = await chooseSound(source, options);
+    const timeline = planTimeline(source.picture, sound?.track);
+    clearTimeout(timer);
+    timer = allow(BASE_TIME_LIMIT_SEC + TIME_LIMIT_PER_VIDEO_SEC * timeline.durationSec);
+
+    const ladder = planLadder(source.size, request.shortSides);
+    const segmentFrames = Math.round(segmentSec * perSecond(timeline.rate));
+    const plan = { source, timeline, ladder, segmentFrames };
+    await encodeSound(source, sound, timeline, options);
+    await encodePicture(plan, options);
+    await rm(join(outputDir, SOUND_FILE));
+    await writePlaylists(outputDir, plan);
+
+    const { width, height } = rungWithin(ladder, Infinity);
+    return { durationMs: toMs(timeline.durationSec), width, height };
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,67 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { Worker } from 'node:worker_threads';
+import { crc32, deflateSync } from 'node:zlib';
+
+import sharp, { type Metadata, type ResizeOptions } from 'sharp';
+
+const TIME_LIMIT_MS = 60_000;
+/** The signature and the header chunk. */
+const PNG_HEAD_BYTES = 33;
+
+/** The decoder is WebAssembly that would hold the event loop for seconds, so it gets a thread. */
+const DECODER = `
+const { parentPort, workerData } = process.getBuiltinModule('node:worker_threads');
+const { library, buffer, page } = workerData;
+process.getBuiltinModule('node:module').createRequire(library)(library)
+  .all({ buffer })
+  .then((images) => images[page].decode())
+  .then((image) => parentPort.postMessage(image, [image.data.buffer]));`;
+
+interface Pixels {
+  width: number;
+  height: number;
+  data: Uint8ClampedArray;
+}
+
+async function decode(buffer: Buffer, page: number): Promise<Pixels> {
+  const library = createRequire(import.meta.url).resolve('heic-decode');
+  const workerData = { library, buffer, page };
+  // Its own stdout keeps the decoder's complaints out of the server's log.
+  const worker = new Worker(DECODER, { eval: true, execArgv: [], stdout: true, workerData });
+  try {
+    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+    const [pixels] = (await once(worker, 'message', { signal })) as [Pixels];
+    return pixels;
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** sharp can convert to a profile, but can't be told which one raw pixels are already in. */
+function withProfile(png: Buffer, profile: Buffer): Buffer {
+  const body = Buffer.concat([Buffer.from('iCCPsource\0\0', 'latin1'), deflateSync(profile)]);
+  const chunk = Buffer.alloc(body.length + 8);
+  chunk.writeUInt32BE(body.length - 4);
+  body.copy(chunk, 4);
+  chunk.writeUInt32BE(crc32(body), body.length + 4);
+  return Buffer.concat([png.subarray(0, PNG_HEAD_BYTES), chunk, png.subarray(PNG_HEAD_BYTES)]);
+}
+
+async function convert(bytes: Buffer, header: Metadata, fit: ResizeOptions): Promise<Buffer> {
+  const { data, width, height } = await decode(bytes, header.pagePrimary ?? 0);
+  const png = await sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(fit)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return header.icc ? withProfile(png, header.icc) : png;
+}
+
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/** Upright, and in the photo's own colour profile. One at a time: each takes hundreds of MB. */
+export function heicToPng(bytes: Buffer, header: Metadata, fit: ResizeOptions): Promise<Buffer> {
+  const png = lastInLine.then(() => convert(bytes, header, fit));
+  lastInLine = png.catch(() => undefined);
+  return png;
+}

@@ -1,4 +1,8 @@
-// Every file of a user lies under their random folder id, so that one removal takes them all.
+/** Every file of a user lies under their random folder id, so that one removal takes them all. */
+export interface Owner {
+  userId: string;
+  mediaFolder: string;
+}
 
 export const imageKey = (folder: string, imageId: string): string => `${folder}/images/${imageId}`;
 

@@ -12,15 +12,11 @@ export async function storeFolder(
   directory: string,
   signal?: AbortSignal,
 ): Promise<void> {
-  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
-  const files = entries
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name));
-
+  const files = await readdir(directory);
   const write = async () => {
     for (let file = files.pop(); file; file = files.pop()) {
       signal?.throwIfAborted();
-      await storage.put(`${key}/${path.relative(directory, file)}`, await readFile(file));
+      await storage.put(`${key}/${file}`, await readFile(path.join(directory, file)));
     }
   };
   const writers = await Promise.allSettled(Array.from({ length: WRITERS }, write));

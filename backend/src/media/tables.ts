@@ -13,12 +13,14 @@ export const videoAssets = pgTable(
     id: randomId(),
     ownerId: accountId().notNull(),
     episodeId: episodeId(),
+    /** Sample episodes share a few videos, stored once under these ids instead of their own. */
+    sharedFilesId: uuid(),
     createdAt: instantNow(),
   },
   (table) => [index().on(table.ownerId), index().on(table.episodeId)],
 );
 
-/** An episode's pending video, from its first byte until it is ready or has failed. */
+/** An episode's newest upload. The episode says how it stands. */
 export const uploads = pgTable(
   'uploads',
   {

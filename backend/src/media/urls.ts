@@ -1,9 +1,13 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
+import { MASTER_PLAYLIST, POSTER } from './encoding/file-names';
+
 export const IMAGES_PATH = '/media/images';
 export const VIDEOS_PATH = '/media/videos';
 export const PREVIEWS_PATH = '/media/previews';
 export const UPLOADS_PATH = '/uploads';
+
+export const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 
 const HOUR_SEC = 3600;
 
@@ -47,5 +51,5 @@ export function videoUrls(
   const folder = inCatalog
     ? `${origin}${VIDEOS_PATH}/${assetId}`
     : `${origin}${PREVIEWS_PATH}/${previewToken(secret, assetId, expirySec)}/${assetId}`;
-  return { playbackUrl: `${folder}/master.m3u8`, posterUrl: `${folder}/poster.jpg` };
+  return { playbackUrl: `${folder}/${MASTER_PLAYLIST}`, posterUrl: `${folder}/${POSTER}` };
 }

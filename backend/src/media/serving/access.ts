@@ -1,0 +1,43 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import { accounts } from '../../auth/tables';
+import { inCatalog } from '../../catalog/visibility';
+import type { Services } from '../../platform/services';
+import { episodes, series } from '../../studio/tables';
+import { images } from '../image-tables';
+import { videoAssets } from '../tables';
+import { freshLookup } from './fresh-lookup';
+
+const anyAskedFor = sql`any(${sql.placeholder('ids')}::uuid[])`;
+
+/** Every request asks the database, so a change made by any process holds for the very next one. */
+export function mediaAccess({ db, settings }: Services) {
+  const playingVideos = db
+    .select({
+      id: videoAssets.id,
+      folder: accounts.mediaFolder,
+      sharedFilesId: videoAssets.sharedFilesId,
+      inCatalog: sql<boolean>`${inCatalog(settings)}`,
+    })
+    .from(videoAssets)
+    .innerJoin(
+      episodes,
+      and(eq(episodes.id, videoAssets.episodeId), eq(episodes.videoAssetId, videoAssets.id)),
+    )
+    .innerJoin(series, eq(series.id, episodes.seriesId))
+    .innerJoin(accounts, eq(accounts.userId, videoAssets.ownerId))
+    .where(eq(videoAssets.id, anyAskedFor))
+    .prepare('playing_videos');
+
+  const keptImages = db
+    .select({ id: images.id, folder: accounts.mediaFolder })
+    .from(images)
+    .innerJoin(accounts, eq(accounts.userId, images.ownerId))
+    .where(eq(images.id, anyAskedFor))
+    .prepare('kept_images');
+
+  return {
+    findVideo: freshLookup((ids) => playingVideos.execute({ ids })),
+    findImage: freshLookup((ids) => keptImages.execute({ ids })),
+  };
+}

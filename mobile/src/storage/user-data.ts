@@ -14,6 +14,8 @@ export interface UserStorage {
 export interface UserDataHolder {
   /** Called with the user's storage before any screen shows, or at once if registered later. */
   open?(storage: UserStorage): void | Promise<void>;
+  /** Whether it holds work that the server does not have yet. Log out asks before losing it. */
+  hasUnsent?(): boolean;
   /** Forget everything. May be called twice, and at launch to finish an interrupted wipe. */
   wipe(): void | Promise<void>;
 }
@@ -39,6 +41,8 @@ export function registerUserData(holder: UserDataHolder): void {
   holders.add(holder);
   if (current) void holder.open?.(current.storage);
 }
+
+export const hasUnsentData = (): boolean => [...holders].some((holder) => holder.hasUnsent?.());
 
 const keysUnder = async (prefix: string) =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));

@@ -26,16 +26,17 @@ let failures = 0;
 
 registerUserData({
   open: writeQueue.adoptCheckpoint,
+  hasUnsent: () => writeQueue.unsentCount() > 0,
   wipe() {
     clearTimeout(retryTimer);
     failures = 0;
   },
 });
 
-/** Sends what is queued and says whether all of it went. What is left is tried again later. */
-export async function sendQueue(): Promise<boolean> {
+/** Sends what is queued. What is left is tried again later. */
+export async function sendQueue(): Promise<void> {
   const canSend = () => isOnline() && useSession.getState().status === 'signedIn';
-  if (!canSend()) return writeQueue.unsentCount() === 0;
+  if (!canSend()) return;
   const sentAll = await writeQueue.flush();
   clearTimeout(retryTimer);
   failures = sentAll ? 0 : failures + 1;
@@ -44,5 +45,4 @@ export async function sendQueue(): Promise<boolean> {
     // Spread out, so that phones do not all return at once after an outage.
     retryTimer = setTimeout(() => void sendQueue(), waitMs * (0.5 + Math.random() / 2));
   }
-  return sentAll;
 }

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useProfile } from '@/api/profile';
+import { useSession } from '@/api/session';
+import { ListRow } from '@/components/list-row';
+import { PageFrame } from '@/components/page-frame';
+import { QueryView } from '@/components/query-states';
+import { t } from '@/i18n';
+import { space } from '@/theme';
+
+import { LogOutButton } from '../leaving/log-out-button';
+import { AlertsSwitch } from './alerts-switch';
+import { ProfileCard } from './profile-card';
+
+/** The rows need no profile, so Log out works even when it cannot be loaded. */
+export function ProfileScreen() {
+  const profile = useProfile();
+  const isReviewer = useSession(({ role }) => role === 'reviewer');
+  return (
+    <PageFrame tab title={t('common.tabs.profile')} layout="rows">
+      <QueryView query={profile}>{(data) => <ProfileCard profile={data} />}</QueryView>
+      <ListRow
+        icon="create-outline"
+        title={t('account.profile.edit')}
+        onPress={() => router.push('/edit-profile')}
+      />
+      <ListRow
+        icon="film-outline"
+        title={t('account.profile.mySeries')}
+        onPress={() => router.push('/studio')}
+      />
+      <ListRow
+        icon="stats-chart-outline"
+        title={t('account.profile.dashboard')}
+        onPress={() => router.push('/studio/dashboard')}
+      />
+      {isReviewer && (
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('account.profile.reviewQueue')}
+          onPress={() => router.push('/review')}
+        />
+      )}
+      {profile.data && <AlertsSwitch enabled={profile.data.pushEnabled} />}
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title={t('account.deletion.title')}
+        onPress={() => router.push('/delete-account')}
+      />
+      <LogOutButton label={t('account.logOut.action')} style={styles.logOut} />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  logOut: { alignSelf: 'center', marginTop: space.xxl },
+});

@@ -8,8 +8,17 @@ import { root } from './shell.js';
 function filesIn(/** @type {string} */ path) {
   if (!statSync(join(root, path)).isDirectory()) return [path];
   return readdirSync(join(root, path))
+    .filter((name) => !name.includes('.test.'))
     .sort()
     .flatMap((name) => filesIn(join(path, name)));
+}
+
+export function digestOf(/** @type {string[]} */ inputs) {
+  const hash = createHash('sha256');
+  for (const file of inputs.flatMap(filesIn)) {
+    hash.update(file).update(readFileSync(join(root, file)));
+  }
+  return hash.digest('hex');
 }
 
 /**
@@ -19,11 +28,7 @@ function filesIn(/** @type {string} */ path) {
  * @param {() => void} work
  */
 export function whenChanged(stamp, inputs, work) {
-  const hash = createHash('sha256');
-  for (const file of inputs.flatMap(filesIn)) {
-    hash.update(file).update(readFileSync(join(root, file)));
-  }
-  const digest = hash.digest('hex');
+  const digest = digestOf(inputs);
   const path = join(root, stamp);
   if (existsSync(path) && readFileSync(path, 'utf8') === digest) return;
   rmSync(path, { force: true });

@@ -31,7 +31,7 @@ export const common = {
   goneHint: 'It was removed, or it is away for review.',
   goBack: 'Go back',
   crashed: 'Something went wrong',
-  crashedHint: 'Your progress is saved. Try again.',
+  crashedHint: 'Try again. If it keeps happening, restart the app.',
   discard: {
     title: 'Discard changes?',
     message: 'What you typed has not been saved.',

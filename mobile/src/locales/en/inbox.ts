@@ -4,5 +4,6 @@ export const inbox = {
   markAllRead: 'Mark all as read',
   itemLabel: '%{title}. %{body}. %{time}',
   unreadLabel: 'Unread. %{title}. %{body}. %{time}',
+  tabLabel: 'Notifications, %{unread} unread',
   channel: 'Updates and announcements',
 };

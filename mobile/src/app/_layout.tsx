@@ -1,0 +1,98 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { QueryProvider } from '@/api/query-client';
+import { useSession } from '@/api/session';
+import { ConfirmHost } from '@/components/confirm';
+import { risingScreen, stackOptions } from '@/components/navigation';
+import { ToastHost } from '@/components/toast';
+import { usePush } from '@/inbox/use-push';
+import { PlayerHost } from '@/player/player-host';
+import { watchScreenOptions } from '@/player/watch-screen-options';
+import { useUploads } from '@/studio/uploads/use-uploads';
+import { useBackgroundSync } from '@/sync/use-background-sync';
+import { colors } from '@/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/fallback-screens';
+
+void SplashScreen.preventAutoHideAsync();
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.action,
+    background: colors.page,
+    card: colors.page,
+  },
+};
+
+/** Work that goes on behind every screen of a signed-in user. */
+function SignedInWork() {
+  usePush();
+  useUploads();
+  return null;
+}
+
+function Screens() {
+  const { status, needsSetup, userId } = useSession();
+  const rising = useReducedMotion() ? ({ animation: 'fade' } as const) : risingScreen;
+  useBackgroundSync();
+
+  const starting = status === 'starting';
+  useEffect(() => {
+    if (!starting) SplashScreen.hide();
+  }, [starting]);
+  if (starting) return null;
+
+  const signedIn = status === 'signedIn';
+  const inApp = signedIn && !needsSetup;
+  return (
+    <>
+      <PlayerHost>
+        {/* When a guard turns false, the first screen that is still allowed opens. */}
+        <Stack screenOptions={stackOptions}>
+          <Stack.Protected guard={inApp}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="series/[id]" options={rising} />
+            <Stack.Screen name="genre/[genre]" />
+            <Stack.Screen name="watch/[seriesId]" options={watchScreenOptions} />
+            <Stack.Screen name="edit-profile" options={rising} />
+            <Stack.Screen name="studio" />
+            <Stack.Screen name="review" />
+          </Stack.Protected>
+          <Stack.Protected guard={signedIn && needsSetup}>
+            <Stack.Screen name="profile-setup" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="otp" />
+          </Stack.Protected>
+          {/* Open to anyone: it has a sign-in of its own for people without the app. */}
+          <Stack.Screen name="delete-account" />
+        </Stack>
+      </PlayerHost>
+      {inApp && <SignedInWork />}
+      {/* A question put to one user is declined when they go. */}
+      <ConfirmHost key={userId} />
+      <ToastHost />
+    </>
+  );
+}
+
+export default function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={navigationTheme}>
+        <QueryProvider>
+          <StatusBar style="light" />
+          <Screens />
+        </QueryProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Catalog } from '@microdrama/contract';
+import { useQuery } from '@tanstack/react-query';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { NoticeCard } from '@/components/notice-card';
+import { PageFrame } from '@/components/page-frame';
+import { QueryFallback, StaleBanner } from '@/components/query-states';
+import { usePullToRefresh } from '@/components/use-pull-to-refresh';
+import { useRefetchOnReturn } from '@/components/use-refetch-on-return';
+import { Wordmark } from '@/components/wordmark';
+import { t } from '@/i18n';
+import { useContinueWatching } from '@/sync/lists';
+import { centredColumn, sizes, space } from '@/theme';
+
+import { ContinueShelf } from './continue-shelf';
+import { GenreChips } from './genre-chips';
+import { GenreShelf } from './genre-shelf';
+import { HomeSkeleton } from './home-skeleton';
+import { catalogQuery } from './queries';
+import { openGenre } from './series-cards';
+
+type CatalogRow = Catalog['rows'][number];
+
+const renderRow = ({ item }: { item: CatalogRow }) => <GenreShelf {...item} />;
+
+export function HomeScreen() {
+  const catalog = useQuery(catalogQuery);
+  const watching = useContinueWatching();
+  const refetch = () => Promise.all([catalog.refetch(), watching.refetch()]);
+  const refreshControl = usePullToRefresh(refetch);
+  useRefetchOnReturn(catalog.refetch);
+  useRefetchOnReturn(watching.refetch);
+
+  const list = useRef<FlatList<CatalogRow>>(null);
+  useScrollToTop(list);
+
+  const rows = catalog.data?.rows.filter(({ items }) => items.length > 0);
+  const chips = <GenreChips onChoose={openGenre} />;
+  return (
+    <PageFrame
+      tab
+      header={
+        <View style={styles.header}>
+          <Wordmark />
+        </View>
+      }
+    >
+      {rows ? (
+        <>
+          <StaleBanner query={{ error: catalog.error ?? watching.error, refetch }} />
+          <FlatList
+            ref={list}
+            data={rows}
+            keyExtractor={({ genre }) => genre}
+            renderItem={renderRow}
+            initialNumToRender={3}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.rows}
+            ListHeaderComponent={
+              <>
+                {chips}
+                <ContinueShelf cards={watching.data ?? []} />
+              </>
+            }
+            ListEmptyComponent={
+              <NoticeCard
+                icon="film-outline"
+                title={t('catalog.empty')}
+                caption={t('catalog.emptyHint')}
+                action={{ label: t('catalog.create'), onPress: () => router.navigate('/studio') }}
+              />
+            }
+          />
+        </>
+      ) : (
+        <>
+          {chips}
+          <QueryFallback query={{ error: catalog.error, refetch }} loading={<HomeSkeleton />} />
+        </>
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...centredColumn,
+    height: sizes.header,
+    justifyContent: 'center',
+    paddingHorizontal: sizes.gutter,
+  },
+  rows: { paddingBottom: space.xxl },
+});

@@ -1,0 +1,25 @@
+import { writeAs } from '../auth/write-as';
+import type { Db } from '../platform/database/database';
+import type { Caller } from '../platform/http/caller';
+import type { Services } from '../platform/services';
+
+interface Asker {
+  caller: Caller;
+  origin: string;
+}
+
+/** Who asks, and all that their reply depends on. In a write, `db` is its transaction. */
+export interface Context extends Asker, Pick<Services, 'settings' | 'secrets'> {
+  db: Db;
+}
+
+export const contextOf = (
+  { db, settings, secrets }: Services,
+  { caller, origin }: Asker,
+): Context => ({ db, settings, secrets, caller, origin });
+
+/** Runs work in a transaction that cannot overlap the deletion of the caller's account. */
+export const writing =
+  (services: Services) =>
+  <T>(asker: Asker, work: (context: Context) => Promise<T>): Promise<T> =>
+    writeAs(services.db, asker.caller.userId, (db) => work({ ...contextOf(services, asker), db }));

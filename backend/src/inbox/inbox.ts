@@ -1,0 +1,89 @@
+import type { InboxItem, RouteBody, RouteReply } from '@microdrama/contract';
+import { and, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+
+import type { Context } from '../catalog/context';
+import { visibleTo } from '../catalog/visibility';
+import { imageUrl } from '../media/urls';
+import { onlyRow } from '../platform/database/database';
+import { keyset, pageOf } from '../platform/database/paging';
+import { announcementReads, notifications } from './tables';
+
+const toItem = (
+  { origin }: Context,
+  row: typeof notifications.$inferSelect & { imageId: string | null },
+): InboxItem => ({
+  id: row.id,
+  title: row.title,
+  body: row.body,
+  targetType: row.targetType,
+  targetId: row.targetId,
+  seriesId: row.seriesId,
+  imageUrl: imageUrl(origin, row.imageId),
+  createdAt: row.createdAt.toISOString(),
+  read: row.read,
+});
+
+export async function listInbox(
+  context: Context,
+  cursor: string | undefined,
+): Promise<RouteReply<'listNotifications'>> {
+  const { db, settings, caller } = context;
+  const clauses = keyset('newest', { at: notifications.createdAt, id: notifications.id }, cursor);
+  const own = eq(notifications.userId, caller.userId);
+  const announced = isNull(notifications.userId);
+  const announcementRead = sql`exists (
+    select from announcement_reads
+    where announcement_reads.user_id = ${caller.userId} and notification_id = notifications.id)`;
+
+  // One page of each kind, read in index order, holds the page of both.
+  const newest = (kind: SQL) => sql`(
+    select id from notifications where ${and(kind, clauses.where)}
+    order by user_id desc, created_at desc, id desc limit ${clauses.limit})`;
+
+  const [rows, unread] = await Promise.all([
+    db
+      .select({
+        ...getTableColumns(notifications),
+        read: sql<boolean>`notifications.read or ${announcementRead}`,
+        imageId: sql<string | null>`(
+          select thumbnail_id from series
+          where series.id = notifications.series_id and ${visibleTo(settings, caller)})`,
+      })
+      .from(notifications)
+      .where(sql`${notifications.id} = any(array(${newest(own)} union all ${newest(announced)}))`)
+      .orderBy(...clauses.orderBy)
+      .limit(clauses.limit),
+    db.execute<{ count: number }>(sql`select
+      (select count(*) from notifications where ${own} and not read) +
+      (select count(*) from notifications where ${announced} and not ${announcementRead}) as count`),
+  ]);
+  const page = pageOf(rows, ({ id, createdAt }) => ({ id, at: createdAt }));
+  return {
+    ...page,
+    items: page.items.map((row) => toItem(context, row)),
+    unreadCount: onlyRow(unread.rows).count,
+  };
+}
+
+export async function markRead({ db, caller }: Context, ids: string[]): Promise<void> {
+  const named = inArray(notifications.id, ids);
+  await db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(named, eq(notifications.userId, caller.userId), eq(notifications.read, false)));
+  await db.execute(sql`
+    insert into ${announcementReads} (user_id, notification_id)
+    select ${caller.userId}::uuid, id from notifications where ${named} and user_id is null
+    order by id on conflict do nothing`);
+}
+
+export async function announce(
+  context: Context,
+  { title, body }: RouteBody<'announce'>,
+): Promise<InboxItem> {
+  const rows = await context.db
+    .insert(notifications)
+    .values({ title, body, targetType: 'none' })
+    .returning();
+  return toItem(context, { ...onlyRow(rows), imageId: null });
+}

@@ -1,0 +1,63 @@
+import { type ContinueCard, limits, type Page } from '@microdrama/contract';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../catalog/context';
+import { episodeJson, toEpisode } from '../catalog/episode-replies';
+import { cardColumns, toCard } from '../catalog/series-replies';
+import { inCatalog } from '../catalog/visibility';
+import { episodes, series } from '../studio/tables';
+import { progress } from './tables';
+
+/**
+ * `continueTarget` for each series, the most recently watched first. It hops through the index
+ * from one series' newest row to the next one's, so it never reads a viewer's whole history.
+ */
+const resumePoints = ({ caller: { userId }, settings }: Context) => sql`(
+  with recursive watched as (
+    (select series_id, updated_at from progress where user_id = ${userId}
+     order by series_id desc, updated_at desc limit 1)
+    union all
+    select following.* from watched, lateral (
+      select series_id, updated_at from progress
+      where user_id = ${userId} and series_id < watched.series_id
+      order by series_id desc, updated_at desc limit 1
+    ) following
+  )
+  select target.id as episode_id, recent.updated_at as watched_at
+  from (select * from watched order by updated_at desc, series_id) recent,
+  lateral (
+    select (select number from episodes where id = progress.episode_id) as number, completed
+    from progress
+    where user_id = ${userId} and series_id = recent.series_id and updated_at = recent.updated_at
+    order by number desc limit 1
+  ) latest,
+  lateral (
+    select id from episodes
+    where series_id = recent.series_id and number >= latest.number + latest.completed::int
+    order by number limit 1
+  ) target
+  where (select ${inCatalog(settings)} from series where id = recent.series_id)
+  order by recent.updated_at desc, recent.series_id limit ${limits.pageItems}
+) resume`;
+
+export async function listContinueWatching(context: Context): Promise<Page<ContinueCard>> {
+  const rows = await context.db
+    .select({
+      ...cardColumns,
+      status: series.status,
+      creatorId: series.creatorId,
+      episode: episodeJson(context.caller.userId),
+      watchedAt: sql`resume.watched_at`.mapWith(progress.updatedAt),
+    })
+    .from(episodes)
+    .innerJoin(resumePoints(context), sql`resume.episode_id = ${episodes.id}`)
+    .innerJoin(series, eq(series.id, episodes.seriesId))
+    .orderBy(sql`resume.watched_at desc`, series.id);
+  return {
+    items: rows.map((row) => ({
+      series: toCard(context, row),
+      episode: toEpisode(context, row, row.episode),
+      watchedAt: row.watchedAt.toISOString(),
+    })),
+  };
+}

@@ -1,0 +1,128 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
+import { latestWrite, limits, Refusal } from '@microdrama/contract';
+
+import { retryingDeadlocks } from '../platform/database/transaction';
+import type { Claims } from '../platform/http/caller';
+import type { Services } from '../platform/services';
+
+const REQUESTS_PER_GROUP = 200;
+const ITEMS_PER_GROUP = 1000;
+const LOCKED_WAIT_MS = 100;
+
+export interface GroupedStatement {
+  name: string;
+  /** An item's keys and their SQL types. */
+  columns: string;
+  /**
+   * The common table expressions that store `item`, which also has `n` (its request's place in the
+   * group), `user_id` and `reviews`. They lock other rows only with `skip locked`, and one of them,
+   * `held_back`, gives the `n` of each item whose row was skipped.
+   */
+  steps: string;
+}
+
+interface Waiting {
+  sessionId: string;
+  items: object[];
+  resolve(stored: boolean): void;
+  reject(error: unknown): void;
+}
+
+const groupSql = ({ columns, steps }: GroupedStatement) => `
+  with writer as (
+    select request.n, account.* from unnest($1::uuid[]) with ordinality as request(session_id, n),
+    lateral (
+      select user_id, phone = any($2::text[]) as reviews from accounts
+      where user_id = (select user_id from sessions where id = request.session_id)
+      for key share skip locked
+    ) account
+  ), item as (
+    select * from json_to_recordset($3::json) as sent(n bigint, ${columns}) join writer using (n)
+  ), ${steps}
+  select n::int from writer where n not in (select n from held_back)`;
+
+/**
+ * Whether an `item` may count for `series`. One that has left the catalog still takes what its
+ * viewers queued before, but nothing from its creator or a reviewer, who can only be previewing.
+ */
+export const COUNTS_FOR_SERIES = `(series.status = 'approved' or (
+  series.approved_at is not null and series.creator_id <> item.user_id and not item.reviews))`;
+
+/** A device's time, unless it lies in the future, where it would outrank every later write. */
+export const clampedTime = (at: string): Date => new Date(Math.min(Date.parse(at), Date.now()));
+
+/**
+ * Stores viewers' batches with one statement and one commit for all that arrived during the last.
+ * The returned function resolves after its batch's commit.
+ *
+ * A group never waits for a locked account or episode, or one deletion would stall every viewer.
+ * A request that meets such a lock waits alone, holding no connection, and joins a later group;
+ * so storing a batch twice must change nothing.
+ */
+export function groupedWrites(
+  { runStatement, auth, settings }: Services,
+  grouped: GroupedStatement,
+) {
+  const statement = { name: grouped.name, text: groupSql(grouped) };
+  const reviewerPhones = [...settings.reviewerPhones];
+  const queue: Waiting[] = [];
+  let draining = false;
+
+  function nextGroup(): Waiting[] {
+    let items = 0;
+    const end = queue.findIndex(
+      (request, place) =>
+        place === REQUESTS_PER_GROUP ||
+        ((items += request.items.length) > ITEMS_PER_GROUP && place > 0),
+    );
+    return queue.splice(0, end === -1 ? queue.length : end);
+  }
+
+  async function store(group: Waiting[]): Promise<void> {
+    const sent = group.flatMap(({ items }, place) =>
+      items.map((item) => ({ ...item, n: place + 1 })),
+    );
+    const values = [group.map(({ sessionId }) => sessionId), reviewerPhones, JSON.stringify(sent)];
+    try {
+      const rows = await retryingDeadlocks(() => runStatement<{ n: number }>(statement, values));
+      const stored = new Set(rows.map(({ n }) => n));
+      group.forEach((request, place) => request.resolve(stored.has(place + 1)));
+    } catch (error) {
+      for (const request of group) request.reject(error);
+    }
+  }
+
+  async function drain(): Promise<void> {
+    draining = true;
+    await setImmediate();
+    while (queue.length > 0) await store(nextGroup());
+    draining = false;
+  }
+
+  const attempt = (sessionId: string, items: object[]) =>
+    new Promise<boolean>((resolve, reject) => {
+      queue.push({ sessionId, items, resolve, reject });
+      if (!draining) void drain();
+    });
+
+  return async (caller: Claims, items: object[]): Promise<void> => {
+    const deadline = Date.now() + limits.requestTimeoutSec * 1000;
+    while (!(await attempt(caller.sessionId, items))) {
+      await auth.confirm(caller);
+      if (Date.now() > deadline) throw new Refusal('unavailable');
+      await setTimeout(LOCKED_WAIT_MS);
+    }
+  };
+}
+
+/** The latest write for each key. It is chosen before clamping, which can make two times equal. */
+export function latestOfEach<Write extends { updatedAt: string }>(
+  writes: Write[],
+  keyOf: (write: Write) => string,
+): Write[] {
+  const latest = new Map<string, Write>();
+  for (const write of writes)
+    latest.set(keyOf(write), latestWrite(latest.get(keyOf(write)) ?? null, write));
+  return [...latest.values()];
+}

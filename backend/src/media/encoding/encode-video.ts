@@ -7,22 +7,18 @@ import { perSecond } from './frame-rate';
 import { planLadder, rungWithin, type Size } from './ladder';
 import { encodePicture } from './picture';
 import { writePlaylists } from './playlists';
+import { RECIPE, type Recipe } from './recipe';
 import { chooseSound, encodeSound, SOUND_FILE } from './sound';
 import { inspectSource, planTimeline } from './source';
 import { UnusableVideo } from './unusable-video';
 
-export const SEGMENT_SEC = 1;
-
 const BASE_TIME_LIMIT_SEC = 300;
 const TIME_LIMIT_PER_VIDEO_SEC = 8;
 
-export interface EncodeRequest {
+export interface EncodeRequest extends Partial<Recipe> {
   input: string;
   outputDir: string;
   signal?: AbortSignal | undefined;
-  segmentSec?: number;
-  /** The ladder's short sides, largest first. */
-  shortSides?: readonly number[];
 }
 
 export interface EncodedVideo extends Size {
@@ -35,7 +31,7 @@ export interface EncodedVideo extends Size {
  * when it is stopped.
  */
 export async function encodeVideo(request: EncodeRequest): Promise<EncodedVideo> {
-  const { input, outputDir, segmentSec = SEGMENT_SEC } = request;
+  const { input, outputDir, segmentSec, shortSides, crf, soundKbps } = { ...RECIPE, ...request };
   const overtime = new AbortController();
   const signal = AbortSignal.any([overtime.signal, ...(request.signal ? [request.signal] : [])]);
   const allow = (seconds: number) =>
@@ -51,10 +47,10 @@ export async function encodeVideo(request: EncodeRequest): Promise<EncodedVideo>
     clearTimeout(timer);
     timer = allow(BASE_TIME_LIMIT_SEC + TIME_LIMIT_PER_VIDEO_SEC * timeline.durationSec);
 
-    const ladder = planLadder(source.size, request.shortSides);
+    const ladder = planLadder(source.size, shortSides);
     const segmentFrames = Math.round(segmentSec * perSecond(timeline.rate));
-    const plan = { source, timeline, ladder, segmentFrames };
-    await encodeSound(source, sound, timeline, options);
+    const plan = { source, timeline, ladder, segmentFrames, crf };
+    await encodeSound({ source, sound, timeline, soundKbps }, options);
     await encodePicture(plan, options);
     await rm(join(outputDir, SOUND_FILE));
     await writePlaylists(outputDir, plan);

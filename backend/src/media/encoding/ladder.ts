@@ -9,7 +9,6 @@ export interface Rung extends Size {
   maxKbps: number;
 }
 
-export const SHORT_SIDES = [1080, 720, 540, 360, 240];
 const LONGEST_SIDE = 1920;
 /** A rung closer than this to the top one would save too little to be worth a switch. */
 const STEP_DOWN = 0.85;
@@ -23,7 +22,7 @@ const even = (length: number, limit: number) =>
 export const shortSide = ({ width, height }: Size): number => Math.min(width, height);
 
 /** Largest first, and never larger than the source. */
-export function planLadder(source: Size, shortSides: readonly number[] = SHORT_SIDES): Rung[] {
+export function planLadder(source: Size, shortSides: readonly number[]): Rung[] {
   const short = shortSide(source);
   const longFit = (short * LONGEST_SIDE) / Math.max(source.width, source.height);
   const top = Math.min(short, longFit, Math.max(...shortSides));

@@ -15,6 +15,7 @@ export interface PicturePlan {
   timeline: Timeline;
   ladder: Rung[];
   segmentFrames: number;
+  crf: number;
 }
 
 /** One decode feeds every rung, so a frame has the same time on all of them. */
@@ -46,11 +47,11 @@ function filterGraph({ source: { picture }, timeline, ladder }: PicturePlan): st
   return [...chains, poster].join(';');
 }
 
-export const x264Flags = (rung: Rung, segmentFrames: number): string[] =>
+export const x264Flags = (rung: Rung, { segmentFrames, crf }: PicturePlan): string[] =>
   flags({
     'c:v': 'libx264',
     preset: 'veryfast',
-    crf: 23,
+    crf,
     maxrate: `${rung.maxKbps}k`,
     bufsize: `${rung.maxKbps}k`,
     // Key frames start segments and come nowhere else, so the rungs line up.
@@ -58,10 +59,10 @@ export const x264Flags = (rung: Rung, segmentFrames: number): string[] =>
     sc_threshold: 0,
   });
 
-function rungOutput(rung: Rung, segmentFrames: number): string[] {
+function rungOutput(rung: Rung, plan: PicturePlan): string[] {
   return [
     ...['-map', `[${rung.name}]`, '-map', '1:a'],
-    ...x264Flags(rung, segmentFrames),
+    ...x264Flags(rung, plan),
     ...flags({
       // A half-full buffer keeps the first segment, which a viewer waits for, at the usual size.
       'x264-params': 'vbv-init=0.5',
@@ -99,7 +100,7 @@ export async function encodePicture(plan: PicturePlan, options: ToolOptions): Pr
       ...['-y', '-copyts', ...flags({ v: 'error', max_error_rate: 0.02 })],
       ...inputFlags(plan.source.path),
       ...flags({ f: 'aac', i: SOUND_FILE, filter_complex: filterGraph(plan) }),
-      ...plan.ladder.flatMap((rung) => rungOutput(rung, plan.segmentFrames)),
+      ...plan.ladder.flatMap((rung) => rungOutput(rung, plan)),
       ...flags({ map: '[poster]', 'q:v': 5, map_metadata: -1, update: 1 }),
       POSTER,
     ],

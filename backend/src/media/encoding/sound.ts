@@ -4,7 +4,6 @@ import { planTimeline, type Source, type TimedTrack, type Timeline } from './sou
 import { UnusableVideo } from './unusable-video';
 
 export const SOUND_FILE = 'sound.aac';
-export const SOUND_KBPS = 96;
 export const TARGET_LUFS = -16;
 
 const SAMPLE_RATE = 48000;
@@ -18,6 +17,13 @@ const PEAK_CEILING = 0.84;
 export interface Sound {
   track: TimedTrack;
   gainDb: number;
+}
+
+interface SoundPlan {
+  source: Source;
+  sound: Sound | null;
+  timeline: Timeline;
+  soundKbps: number;
 }
 
 const STEREO = `aformat=sample_fmts=fltp:sample_rates=${SAMPLE_RATE}:channel_layouts=stereo`;
@@ -52,9 +58,7 @@ export async function chooseSound(source: Source, options: ToolOptions): Promise
  * without sound gets silence, so that players meet the same tracks in every episode.
  */
 export async function encodeSound(
-  source: Source,
-  sound: Sound | null,
-  timeline: Timeline,
+  { source, sound, timeline, soundKbps }: SoundPlan,
   options: ToolOptions,
 ): Promise<void> {
   const levelled = sound
@@ -78,7 +82,7 @@ export async function encodeSound(
         filter_complex: graph.join(','),
         'c:a': 'aac',
         aac_coder: 'fast',
-        'b:a': `${SOUND_KBPS}k`,
+        'b:a': `${soundKbps}k`,
         map_metadata: -1,
         f: 'adts',
       }),

@@ -1,5 +1,5 @@
-import type { Genre, SeriesCard } from '@microdrama/contract';
-import { queryOptions } from '@tanstack/react-query';
+import type { Genre, Page, SeriesCard } from '@microdrama/contract';
+import { type InfiniteData, queryOptions } from '@tanstack/react-query';
 
 import { request } from '@/api/client';
 import { usePagedQuery } from '@/api/paged-query';
@@ -13,9 +13,14 @@ export const catalogQuery = queryOptions({
 export const useGenre = (genre: Genre) =>
   usePagedQuery(['genre', genre], (call) => request('listGenre', { ...call, params: { genre } }));
 
-/** What Home already knows of a series, to draw while the rest of it loads. */
-export const cardFromHome = (id: string): SeriesCard | undefined =>
-  queryClient
-    .getQueryData(catalogQuery.queryKey)
-    ?.rows.flatMap(({ items }) => items)
+/** What the lists already know of a series, to draw until the rest of it loads. */
+export function listedCard(id: string): SeriesCard | undefined {
+  const pages = ['genre', 'favorites']
+    .flatMap((list) =>
+      queryClient.getQueriesData<InfiniteData<Page<SeriesCard>>>({ queryKey: [list] }),
+    )
+    .flatMap(([, data]) => data?.pages ?? []);
+  return [...(queryClient.getQueryData(catalogQuery.queryKey)?.rows ?? []), ...pages]
+    .flatMap(({ items }) => items)
     .find((series) => series.id === id);
+}

@@ -14,16 +14,18 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { PageFrame } from '@/components/page-frame';
 import { isGone, QueryFallback, type QueryStatus, StaleBanner } from '@/components/query-states';
+import { useOnline } from '@/components/use-online';
 import { t } from '@/i18n';
 import { openPlayer } from '@/player/open-player';
 import { usePreload } from '@/player/use-preload';
+import { useFavorites } from '@/sync/lists';
 import { useSeries } from '@/sync/series';
 import { recordEvent } from '@/sync/writes';
 import { centredColumn, colors, sizes, space } from '@/theme';
 
 import { EpisodeCard } from './episode-card';
 import { HeartButton } from './heart-button';
-import { cardFromHome } from './queries';
+import { listedCard } from './queries';
 import { SeriesBar } from './series-bar';
 import { SeriesHero } from './series-hero';
 
@@ -41,6 +43,12 @@ function EpisodesHeading({ episodes }: { episodes: Episode[] }) {
       )}
     </View>
   );
+}
+
+/** Without the series' own reply, the list of favorites tells how the heart stands. */
+function OfflineHeart({ card }: { card: SeriesCard }) {
+  const favorite = useFavorites().data?.some(({ id }) => id === card.id);
+  return <HeartButton backed series={card} favorite={Boolean(favorite)} />;
 }
 
 interface PageProps {
@@ -63,8 +71,10 @@ function SeriesPage({ card, series, query }: PageProps) {
   const listed = series?.status === 'approved';
   const play = (episode: Episode) => series && openPlayer({ series, episode, preview: !listed });
 
+  const unreachable = !useOnline() || Boolean(query.error);
+
   const seriesId = card.id;
-  // A card from Home was in the catalog, so its opening counts even if the rest never loads.
+  // A listed card was in the catalog, so its opening counts even if the rest never loads.
   const counts = listed || !series;
   useEffect(() => {
     if (counts) void recordEvent({ type: 'view', seriesId });
@@ -75,7 +85,13 @@ function SeriesPage({ card, series, query }: PageProps) {
       <SeriesBar
         name={card.name}
         scrolled={scrolled}
-        action={listed && <HeartButton backed series={series} favorite={series.favorite} />}
+        action={
+          listed ? (
+            <HeartButton backed series={series} favorite={series.favorite} />
+          ) : (
+            !series && unreachable && <OfflineHeart card={card} />
+          )
+        }
       />
       <Animated.FlatList
         data={episodes}
@@ -116,7 +132,7 @@ function SeriesPage({ card, series, query }: PageProps) {
 
 export function SeriesScreen({ id }: { id: string }) {
   const query = useSeries(id);
-  const card = query.data ?? cardFromHome(id);
+  const card = query.data ?? listedCard(id);
   if (card && !isGone(query)) return <SeriesPage card={card} series={query.data} query={query} />;
   return (
     <PageFrame leave="close">

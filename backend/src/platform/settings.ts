@@ -36,8 +36,9 @@ export interface Settings {
   smsWebhookUrl: string | undefined;
   reviewerPhones: ReadonlySet<string>;
   tls: { certFile: string; keyFile: string } | undefined;
-  /** The proxies' addresses, or how many stand in front. */
-  trustProxy: string[] | number | undefined;
+  /** The addresses whose X-Forwarded headers are believed. */
+  trustProxy: string[] | undefined;
+  requestsPerMinute: number;
   logLevel: string;
   webDir: string | undefined;
 }
@@ -48,9 +49,9 @@ function refuse(message: string): never {
 
 const list = (value: string) => value.split(',').flatMap((item) => item.trim() || []);
 
-function readPort(value: string): number {
-  if (/^\d{1,5}$/.test(value) && Number(value) <= 65535) return Number(value);
-  return refuse(`PORT must be a number from 0 to 65535, not "${value}"`);
+function wholeNumber(name: string, value: string, min: number, max: number): number {
+  if (/^\d+$/.test(value) && Number(value) >= min && Number(value) <= max) return Number(value);
+  return refuse(`${name} must be a number from ${min} to ${max}, not ${JSON.stringify(value)}`);
 }
 
 const readPhones = (value: string) =>
@@ -68,12 +69,11 @@ function isAddressRange(entry: string): boolean {
 
 function readProxies(value: string | undefined): Settings['trustProxy'] {
   if (value === undefined || /^(false|0)$/i.test(value)) return undefined;
-  // One hop, not all of them: a client writes the start of X-Forwarded-For itself.
-  if (/^true$/i.test(value)) return 1;
-  if (/^[1-9]$/.test(value)) return Number(value);
+  // Never every address: a client writes the start of X-Forwarded-For itself.
+  if (/^(true|1)$/i.test(value)) return ['loopback', 'linklocal', 'uniquelocal'];
   const entries = list(value);
   if (entries.length > 0 && entries.every(isAddressRange)) return entries;
-  return refuse('TRUST_PROXY must be the number of proxies, or their addresses or CIDR ranges');
+  return refuse('TRUST_PROXY must be true, or the proxies’ addresses or CIDR ranges');
 }
 
 // PostgreSQL does not run as root, and its own user cannot enter root's home.
@@ -142,7 +142,7 @@ export function readSettings(env: Environment, command: Command): Settings {
   const settings: Settings = {
     standIn,
     tryOut,
-    port: readPort(text('PORT') ?? '4000'),
+    port: wholeNumber('PORT', text('PORT') ?? '4000', 0, 65535),
     host,
     publicUrl: publicUrl?.origin,
     dataDir: resolve(text('DATA_DIR')?.replace(/^~(?=\/|$)/, homedir()) ?? defaultDataDir()),
@@ -154,6 +154,7 @@ export function readSettings(env: Environment, command: Command): Settings {
     ),
     tls,
     trustProxy,
+    requestsPerMinute: wholeNumber('RATE_LIMIT', text('RATE_LIMIT') ?? '6000', 1, 1e9),
     logLevel,
     webDir: text('WEB_DIR'),
   };

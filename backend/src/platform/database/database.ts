@@ -2,7 +2,7 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { ConstructorOptions } from 'pg-boss';
 
 interface RowsResult extends PgQueryResultHKT {
-  readonly type: { rows: this['row'][] };
+  readonly type: Record<'rows', this['row'][]>;
 }
 
 /** The database or a transaction. Inside a transaction use only its own: the stand-in hangs. */

@@ -11,7 +11,7 @@ import {
   routes,
   type RouteSpec,
 } from '@microdrama/contract';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Services } from '../services';
 import type { Caller, Claims } from './caller';
@@ -24,6 +24,8 @@ export interface Call<Name extends RouteName, Who = Caller> {
   body: RouteBody<Name>;
   origin: string;
   request: FastifyRequest;
+  /** For adding headers. */
+  reply: FastifyReply;
 }
 
 type Handler<Name extends RouteName, Who> = (
@@ -71,6 +73,7 @@ export function router(app: FastifyInstance, { auth, settings }: Services) {
           body: spec.body && (parse(spec.body, request.body ?? {}) as unknown),
           origin: publicOrigin(settings, request),
           request,
+          reply,
         } as Call<Name, Who>);
         reply.code(spec.reply ? (spec.creates ? 201 : 200) : 204);
         reply.header('cache-control', 'no-store');

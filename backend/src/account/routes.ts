@@ -1,0 +1,29 @@
+import { Refusal } from '@microdrama/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { CLEAR_BROWSER_CACHE } from '../platform/http/refusals';
+import { router } from '../platform/http/router';
+import type { Services } from '../platform/services';
+import { deleteAccount, summarizeDeletion } from './deletion';
+import { readProfile, saveProfile } from './profile';
+
+export function registerAccountRoutes(app: FastifyInstance, services: Services): void {
+  const { db, auth } = services;
+  const route = router(app, services);
+
+  route('getProfile', ({ caller, origin }) => readProfile(db, caller, origin));
+  route('saveProfile', ({ caller, body, origin }) => saveProfile(db, caller, body, origin));
+  route('getDeletionSummary', ({ caller }) => summarizeDeletion(db, caller.userId));
+
+  // An app that lost the reply asks again, and must hear that it worked.
+  const callerUnlessDeleted = (request: FastifyRequest) =>
+    auth.authenticate(request).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'account_deleted') return null;
+      throw error;
+    });
+
+  route.identifiedBy('deleteAccount', callerUnlessDeleted, async ({ caller, reply }) => {
+    if (caller) await deleteAccount(services, caller.userId);
+    reply.headers(CLEAR_BROWSER_CACHE);
+  });
+}

@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify';
+
+import { CLEAR_BROWSER_CACHE } from '../platform/http/refusals';
+import { router } from '../platform/http/router';
+import type { Services } from '../platform/services';
+import { sendCode } from './codes';
+import { endSession, refresh, signIn } from './sessions';
+
+export function registerAuthRoutes(app: FastifyInstance, services: Services): void {
+  const route = router(app, services);
+  route('sendCode', ({ body, request }) => sendCode(services, body.phone, request.ip));
+  route('verifyCode', ({ body }) => signIn(services, body));
+  route('refreshTokens', ({ body }) => refresh(services, body.refreshToken));
+  route('logOut', async ({ caller, reply }) => {
+    await endSession(services.db, caller.sessionId);
+    reply.headers(CLEAR_BROWSER_CACHE);
+  });
+}

@@ -1,0 +1,70 @@
+import type { FastifyInstance } from 'fastify';
+
+import { type AdapterPlan, openAdapters } from './adapters';
+import { addRoutes, jobHandlers } from './app';
+import { createAuthenticator } from './auth/authenticator';
+import { keepScratchClear } from './media/transcoding/scratch';
+import { listen } from './platform/http/listen';
+import { createQueue } from './platform/jobs/queue';
+import { loadSecrets } from './platform/secrets';
+import type { Services } from './platform/services';
+import type { Storage } from './platform/storage/storage';
+import { Teardown } from './platform/teardown';
+import { seedSamples } from './samples/seed';
+
+export interface BackendPlan extends Omit<AdapterPlan, 'teardown'> {
+  /** The server to put the routes on. A worker has none. */
+  app?: FastifyInstance;
+  samples: boolean;
+  /** Lets a test make storage fail or pause. */
+  wrapStorage?: (storage: Storage) => Storage;
+}
+
+export interface RunningBackend {
+  services: Services;
+  url: string | undefined;
+  stop(): Promise<void>;
+}
+
+async function assemble(plan: BackendPlan, teardown: Teardown) {
+  const { settings, bundled, log, app } = plan;
+  const { database, storage, ...adapters } = await openAdapters({ ...plan, teardown });
+  const { db, runStatement } = database;
+  const base = { settings, log, db, runStatement, secrets: await loadSecrets(db) };
+  const queue = createQueue(database, log);
+  const services: Services = {
+    ...base,
+    ...adapters,
+    storage: plan.wrapStorage?.(storage) ?? storage,
+    jobs: queue,
+    auth: createAuthenticator(base),
+  };
+
+  const handlers = jobHandlers(services);
+  teardown.add(() => queue.stop());
+  await queue.start(handlers);
+  if (plan.samples && settings.tryOut) await seedSamples(services, bundled.samplesDir);
+
+  let url: string | undefined;
+  if (app) {
+    teardown.add(() => app.close());
+    await addRoutes(app, services, bundled.webDir);
+    url = await listen(app, settings);
+  }
+  if (plan.worker) {
+    teardown.add(keepScratchClear(services));
+    await queue.work(handlers);
+  }
+  return { services, url };
+}
+
+/** Starts the API, the jobs or both. If any part fails, those already started are stopped. */
+export async function startBackend(plan: BackendPlan): Promise<RunningBackend> {
+  const teardown = new Teardown((err) => plan.log.error({ err }, 'A part did not stop cleanly'));
+  try {
+    return { ...(await assemble(plan, teardown)), stop: () => teardown.run() };
+  } catch (error) {
+    await teardown.run();
+    throw error;
+  }
+}

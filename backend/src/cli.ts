@@ -1,0 +1,115 @@
+import { fileURLToPath } from 'node:url';
+
+import { formatPhone } from '@microdrama/contract';
+import { Command as Program } from 'commander';
+
+import packageJson from '../../package.json';
+import { createLog } from './platform/log';
+import {
+  type Command,
+  readSettings,
+  type Settings,
+  STAND_IN_CODE,
+  TRY_OUT_REVIEWER,
+} from './platform/settings';
+import { StartupError } from './platform/startup-error';
+
+const STOP_DEADLINE_MS = 25_000;
+
+// The bundle lies as deep as this file, so these hold for both.
+const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+const bundled = {
+  migrationsDir: beside('../migrations'),
+  samplesDir: beside('../samples'),
+  webDir: beside('../../mobile/dist'),
+};
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT, HOST         Where to listen (4000, 127.0.0.1); port 0 picks a free one
+  PUBLIC_URL         The address that clients use, for links in replies
+  DATA_DIR           Its own database, media and scratch files
+                     (~/.local/share/microdrama; /var/lib/microdrama for root)
+  DATABASE_URL       Use this PostgreSQL instead of running one
+  S3_BUCKET          Keep media in S3, with S3_REGION, S3_ENDPOINT,
+                     S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY
+  SMS_WEBHOOK_URL    Gets POST {to, text}; without it, codes are printed here
+  REVIEWER_PHONES    Reviewers' numbers, separated by commas
+  TLS_CERT, TLS_KEY  Paths of PEM files, to serve HTTPS
+  TRUST_PROXY        The addresses of a TLS proxy in front, or true for private ones
+  RATE_LIMIT         Requests a minute for each user (6000)
+  LOG_LEVEL          debug, info, warn, error or silent
+  WEB_DIR            Serve another build of the web app
+
+A server that others can reach needs TLS or a proxy, and SMS_WEBHOOK_URL.`;
+
+function greeting({ standIn, tryOut, dataDir, reviewerPhones }: Settings, url: string): string {
+  const lines = [
+    standIn ? 'This is the stand-in: its data goes when it stops.' : `Data is in ${dataDir}.`,
+    tryOut &&
+      `Sign in with any Indian mobile number. The code is ${standIn ? STAND_IN_CODE : 'printed here'}.`,
+    tryOut &&
+      reviewerPhones.has(TRY_OUT_REVIEWER) &&
+      `The reviewer is ${formatPhone(TRY_OUT_REVIEWER)}.`,
+    `Open ${url}/app/`,
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+async function run(command: Command, { worker = true, empty = false }) {
+  const settings = readSettings(process.env, command);
+  const log = createLog(settings.logLevel);
+  // Node would print the whole error, with any values that it holds.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'The server crashed');
+    process.exit(1);
+  });
+  // npm passes on a Ctrl-C that has already reached us, so a repeat must not cut the stop short.
+  const askedToStop = new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
+  void askedToStop.then(() => setTimeout(() => process.exit(1), STOP_DEADLINE_MS));
+
+  // Loaded late, so that help and a bad setting are answered at once.
+  const { createServer } = await import('./platform/http/server');
+  const { startBackend } = await import('./backend');
+  const app = command === 'worker' ? undefined : await createServer(settings, log);
+  const samples = command !== 'worker' && !empty;
+  const backend = await startBackend({ settings, bundled, log, app, worker, samples });
+  console.log(backend.url ? greeting(settings, backend.url) : 'Worker ready');
+
+  await askedToStop;
+  log.info('Stopping');
+  await backend.stop();
+  process.exit(0);
+}
+
+const EMPTY = ['--empty', 'start without the sample catalog'] as const;
+
+const program = new Program('microdrama')
+  .description('The backend and web app of Micro Drama Streaming')
+  .version(packageJson.version)
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program
+  .command('serve')
+  .description('serve the API and the web app, and transcode uploads')
+  .option('--no-worker', 'leave transcoding and other jobs to `microdrama worker`')
+  .option(...EMPTY)
+  .action((options: { worker: boolean; empty?: boolean }) => run('serve', options));
+
+program
+  .command('worker')
+  .description('only run jobs; needs DATABASE_URL and the API’s storage')
+  .action(() => run('worker', {}));
+
+program
+  .command('stand-in')
+  .description(`serve throwaway data with only Node; the code is ${STAND_IN_CODE}`)
+  .option(...EMPTY)
+  .action((options: { empty?: boolean }) => run('stand-in', options));
+
+await program.parseAsync().catch((error: unknown) => {
+  if (!(error instanceof StartupError)) throw error;
+  program.error(`microdrama: ${error.message}`);
+});

@@ -1,0 +1,14 @@
+import type { Episode } from '@microdrama/contract';
+
+export type Playable = Episode & { playbackUrl: string; videoAssetId: string };
+
+export const isPlayable = (episode: Episode): episode is Playable =>
+  episode.playbackUrl !== null && episode.videoAssetId !== null;
+
+/** Names the video itself: its URL can expire and change while it stays the same. */
+export const videoKey = (episode: Playable): string => `${episode.id}/${episode.videoAssetId}`;
+
+export const lengthSec = (episode: Episode): number => episode.durationMs / 1000;
+
+/** Where a seek stops: at the very end some players show no picture and report no end. */
+export const lastPictureSec = (episode: Episode): number => Math.max(lengthSec(episode) - 0.1, 0);

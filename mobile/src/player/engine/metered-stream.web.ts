@@ -1,0 +1,103 @@
+import type Hls from 'hls.js/light';
+import { ErrorTypes, Events } from 'hls.js/light';
+
+import { Alarm } from '../core/alarm';
+import type { Allowance } from '../core/engine';
+import { attachHls } from './attach-hls.web';
+
+const RECONNECT_MS = 2000;
+
+interface StreamOwner {
+  readonly positionSec: number;
+  readonly landed: boolean;
+  onBytes(bytes: number): void;
+  onChange(): void;
+}
+
+/** One hls.js stream that fetches no more than its allowance. */
+export class MeteredStream {
+  /** hls.js has given up, though what is buffered still plays. */
+  broken = false;
+  private readonly hls: Hls;
+  private readonly reconnect = new Alarm();
+  private aheadSec = 0;
+  private bytesLeft = Infinity;
+  private segmentSec = 1;
+  private fetching = false;
+
+  constructor(
+    video: HTMLVideoElement,
+    url: string,
+    private readonly owner: StreamOwner,
+  ) {
+    const hls = attachHls(video, url, owner.positionSec, { autoStartLoad: false });
+    this.hls = hls;
+    hls.on(Events.MANIFEST_PARSED, () => {
+      this.apply();
+    });
+    hls.on(Events.LEVEL_LOADED, (_event, { details, stats }) => {
+      this.segmentSec = details.targetduration;
+      this.spend(stats.loaded);
+    });
+    hls.on(Events.FRAG_LOADED, (_event, { frag }) => {
+      this.broken = false;
+      this.spend(frag.stats.loaded);
+    });
+    hls.on(Events.FRAG_BUFFERED, () => {
+      owner.onChange();
+    });
+    hls.on(Events.ERROR, (_event, { fatal, type }) => {
+      if (!fatal) return;
+      this.broken = true;
+      this.fetching = false;
+      if (type === ErrorTypes.NETWORK_ERROR) {
+        this.reconnect.set(RECONNECT_MS, () => {
+          if (video.readyState >= video.HAVE_FUTURE_DATA) this.apply();
+        });
+      }
+      owner.onChange();
+    });
+  }
+
+  allow({ aheadSec, bytes = Infinity }: Allowance): void {
+    this.aheadSec = aheadSec;
+    this.bytesLeft = bytes;
+    this.apply();
+  }
+
+  destroy(): void {
+    this.reconnect.clear();
+    this.hls.destroy();
+  }
+
+  private spend(bytes: number): void {
+    this.bytesLeft -= bytes;
+    this.owner.onBytes(bytes);
+    this.meter();
+  }
+
+  private apply(): void {
+    const { hls, owner } = this;
+    // Stopping before the master playlist is in would drop it for good.
+    if (hls.levels.length === 0) return;
+    hls.config.maxMaxBufferLength = this.aheadSec;
+    const wanted = this.aheadSec > 0;
+    if (wanted && !this.fetching) hls.startLoad(owner.positionSec, owner.landed);
+    if (!wanted && this.fetching) hls.stopLoad();
+    this.fetching = wanted;
+    this.meter();
+  }
+
+  /** Keeps to the rungs of which a segment surely fits in the bytes that are left. */
+  private meter(): void {
+    const { hls } = this;
+    const affordable = hls.levels.filter(
+      (level) => (level.maxBitrate * this.segmentSec) / 8 <= this.bytesLeft,
+    ).length;
+    const rung = Math.max(hls.loadLevel, 0);
+    // A capped preload stays on its first rung: a step up would buy less time with its bytes.
+    hls.autoLevelCapping = this.bytesLeft === Infinity ? -1 : Math.min(rung, affordable - 1);
+    if (affordable > 0) hls.resumeBuffering();
+    else hls.pauseBuffering();
+  }
+}

@@ -1,0 +1,48 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { t } from '@/i18n';
+import { colors } from '@/theme';
+
+import { playback, usePlayback } from '../playback';
+
+/** The middle of the picture: a play button while paused, a spinner after a real wait. */
+export function PlayState({ hidePause }: { hidePause: boolean }) {
+  const paused = usePlayback((state) => state.paused);
+  const waiting = usePlayback((state) => state.waiting);
+  return (
+    <View style={styles.middle}>
+      {paused && !hidePause && (
+        <IconButton
+          backed
+          icon="play"
+          size={38}
+          label={t('player.play')}
+          onPress={() => playback.setPaused(false)}
+          style={styles.play}
+        />
+      )}
+      {waiting && !paused && (
+        <ActivityIndicator
+          size="large"
+          color={colors.text}
+          aria-label={t('player.buffering')}
+          style={styles.spinner}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  // The triangle's weight lies to its left.
+  play: { width: 76, height: 76, paddingLeft: 5 },
+  spinner: { pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '@/theme';
+
+import { usePlayback } from '../playback';
+import { Controls } from './controls';
+import { Pager } from './pager';
+import { usePaging } from './use-paging';
+
+/** Always mounted, and unseen while the player is closed. */
+export function Stage() {
+  const series = usePlayback((state) => state.series);
+  const episode = usePlayback((state) => state.episode);
+  const { offset, swipe } = usePaging();
+  const open = series !== null;
+  return (
+    <View
+      testID="stage"
+      collapsable={false}
+      aria-hidden={!open}
+      style={[styles.stage, !open && styles.closed]}
+    >
+      <Pager offset={offset} />
+      {series && episode && <Controls series={series} episode={episode} swipe={swipe} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.page },
+  closed: { opacity: 0, pointerEvents: 'none' },
+});

@@ -5,6 +5,10 @@ import { launchOptions, phone } from './e2e/support/chromium';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'app', testIgnore: 'installed-package.spec.ts' },
+    { name: 'package', testMatch: 'installed-package.spec.ts', timeout: 1_200_000 },
+  ],
   forbidOnly: true,
   workers: '50%',
   reporter: 'list',

@@ -29,7 +29,7 @@ const checks = {
   },
   browser: () => {
     buildWeb();
-    npx('playwright test');
+    npx('playwright test --project app');
   },
   hermes: () => {
     expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', '.expo/hermes'], {
@@ -38,11 +38,23 @@ const checks = {
   },
 };
 
+/** Checks that run only when named: one needs the npm registry, the other SeaweedFS. */
+const onRequest = {
+  package: () => {
+    npx('playwright test --project package');
+  },
+  s3: () => {
+    npx('vitest run --project s3');
+  },
+};
+
+/** @type {Record<string, () => void>} */
+const known = { ...checks, ...onRequest };
+
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(checks);
 const chosen = names.map((name) => ({
   name,
-  check:
-    checks[name] ?? giveUp(`No check "${name}". Choose from: ${Object.keys(checks).join(', ')}`),
+  check: known[name] ?? giveUp(`No check "${name}". Choose from: ${Object.keys(known).join(', ')}`),
 }));
 
 installPrograms(['ffmpeg', 'postgres', 'chromium']);

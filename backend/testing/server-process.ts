@@ -103,12 +103,10 @@ export async function startServer({
 
     /** Stops everything and removes the data. */
     async close() {
-      // A crashed server leaves its PostgreSQL running, which only a new start takes down.
-      if (run.child.signalCode === 'SIGKILL' && !standIn && !env.DATABASE_URL)
-        await server.resume();
       await server.halt();
       sms.close();
-      await rm(scratch, { recursive: true, force: true });
+      // After a crash, PostgreSQL may still be writing as it shuts itself down.
+      await rm(scratch, { recursive: true, force: true, maxRetries: 10 });
     },
   };
   return server;

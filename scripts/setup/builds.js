@@ -1,4 +1,6 @@
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { whenChanged } from './freshness.js';
 import { announce, root, run } from './shell.js';
@@ -22,11 +24,24 @@ const WEB_INPUTS = [
   'mobile/src',
 ];
 
+/** The server sends these twins in place of a file, so it compresses nothing while it runs. */
+function precompress(/** @type {string} */ dir) {
+  for (const name of readdirSync(dir, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|css|html|ttf)$/.test(name)) continue;
+    const path = join(dir, name);
+    const bytes = readFileSync(path);
+    const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+    writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }));
+    writeFileSync(`${path}.gz`, gzipSync(bytes));
+  }
+}
+
 export function buildWeb() {
   whenChanged('mobile/dist/.built-from', WEB_INPUTS, () => {
     announce('Building the web app (a minute or two the first time)');
     // The web build calls the server that it came from, whatever a phone build is told.
     expo(['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: undefined });
+    precompress(join(mobile, 'dist'));
   });
 }
 
@@ -34,6 +49,7 @@ export function buildWeb() {
 export async function buildCommand() {
   // Imported here because this module loads before the packages are installed.
   const { build } = await import('esbuild');
+  rmSync(join(root, 'backend/dist'), { recursive: true, force: true });
   await build({
     absWorkingDir: root,
     entryPoints: ['backend/src/cli.ts'],
@@ -43,6 +59,7 @@ export async function buildCommand() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    banner: { js: '#!/usr/bin/env node' },
     packages: 'external',
     alias: { '@microdrama/contract': './contract/src/index.ts' },
   });

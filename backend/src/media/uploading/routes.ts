@@ -11,6 +11,14 @@ const UPLOAD_ID = new RegExp(`^${UUID}$`);
 
 const TUS_HEADERS = ['tus-resumable', 'upload-offset', 'content-type', 'content-length'];
 
+async function* bytesThatArrive(body: AsyncIterable<Buffer>) {
+  try {
+    yield* body;
+  } catch {
+    // A dropped connection only ends the chunk early, so that what it brought is kept.
+  }
+}
+
 function asWebRequest({ method, headers, raw }: FastifyRequest, id: string): Request {
   const init = {
     method,
@@ -18,7 +26,7 @@ function asWebRequest({ method, headers, raw }: FastifyRequest, id: string): Req
       name in headers ? [[name, String(headers[name])]] : [],
     ),
     // Request reads an async iterable no faster than it is consumed, unlike Readable.toWeb.
-    ...(method === 'PATCH' && { body: raw, duplex: 'half' }),
+    ...(method === 'PATCH' && { body: bytesThatArrive(raw), duplex: 'half' }),
   };
   return new Request(uploadUrl('http://localhost', id), init as RequestInit);
 }

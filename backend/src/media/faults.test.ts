@@ -1,0 +1,164 @@
+import { randomBytes } from 'node:crypto';
+import { join } from 'node:path';
+
+import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
+
+import { signIn } from '../../testing/api-client';
+import { picture } from '../../testing/clips';
+import {
+  digest,
+  faultyStorage,
+  filesUnder,
+  newEpisode,
+  offsetOf,
+  openUpload,
+  scriptedEncoder,
+  textOf,
+  uploadAndSettle,
+  uploadBytes,
+} from '../../testing/media';
+import { sendChunk, settledEpisode, uploadPicture } from '../../testing/publishing';
+import { startTestBackend } from '../../testing/test-backend';
+import { until } from '../../testing/until';
+import { MAX_ATTEMPTS } from './transcoding/attempts';
+import { uploads } from './tables';
+import { PART_BYTES } from './uploading/part-store';
+import { findUpload } from './uploading/uploads';
+
+const encoder = scriptedEncoder();
+const faults = faultyStorage();
+const backend = await startTestBackend({ encoder: encoder.encode, storage: faults.wrap });
+const { db, auth, scratchDir } = backend.services;
+afterAll(() => backend.stop());
+
+let creator, episode, ownFiles;
+beforeEach(async () => {
+  creator = await signIn(backend);
+  episode = await newEpisode(creator);
+  const { mediaFolder } = await auth.authenticate({ headers: creator.authorization });
+  ownFiles = () => filesUnder(join(backend.mediaDir, mediaFolder));
+});
+afterEach(() => {
+  Object.assign(encoder, { held: false, failWith: undefined });
+  Object.assign(faults, { beforePut: undefined, beforeRemove: undefined });
+});
+
+const diskFull = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+const image = { file: { bytes: await picture(), type: 'image/jpeg' } };
+const nothingIsLeft = () =>
+  until('no file is left', async () => {
+    return (await ownFiles()).length + (await filesUnder(scratchDir)).length === 0;
+  });
+
+/** Starts a held transcode that has `left` attempts after this one. */
+async function transcodeWithAttempts(left, file) {
+  encoder.held = true;
+  const uploadUrl = await uploadBytes(creator, episode.id, file);
+  await until('the transcode runs', () => encoder.running === 1);
+  await db.update(uploads).set({ attempts: MAX_ATTEMPTS - left });
+  return uploadUrl.split('/').at(-1);
+}
+
+describe('a full disk', () => {
+  it('refuses an image clearly, and takes it once there is room', async () => {
+    faults.beforePut = () => Promise.reject(diskFull);
+    expect(await creator.refusal('uploadImage', image)).toMatchObject({ code: 'storage_full' });
+    faults.beforePut = undefined;
+    expect((await creator.send('uploadImage', image)).status).toBe(201);
+  });
+
+  it('stops an upload clearly, and it goes on from what was stored', async () => {
+    const file = randomBytes(4 * PART_BYTES);
+    const uploadUrl = await openUpload(creator, episode.id, file.length);
+    let room = 1;
+    faults.beforePut = () => room-- > 0 || Promise.reject(diskFull);
+    const response = await sendChunk(creator, uploadUrl, 0, file);
+    expect(response.status).toBe(507);
+    expect(await response.json()).toMatchObject({ error: { code: 'storage_full' } });
+    expect(await offsetOf(creator, uploadUrl)).toBe(PART_BYTES);
+
+    faults.beforePut = undefined;
+    await sendChunk(creator, uploadUrl, PART_BYTES, file.subarray(PART_BYTES));
+    expect(await textOf((await settledEpisode(creator, episode.id)).playbackUrl)).toBe(
+      digest(file),
+    );
+  });
+
+  it.each([
+    ['encoding', () => (encoder.failWith = diskFull)],
+    ['storing', () => (faults.beforePut = () => Promise.reject(diskFull))],
+  ])('while %s only delays a transcode, even on its last attempt', async (_step, fill) => {
+    const file = randomBytes(500);
+    const uploadId = await transcodeWithAttempts(0, file);
+    const { runs } = encoder;
+    fill();
+    encoder.held = false;
+    await until('it is tried again', () => encoder.runs > runs);
+    expect(await findUpload(db, uploadId)).toMatchObject({ state: 'processing' });
+
+    encoder.failWith = faults.beforePut = undefined;
+    expect(await textOf((await settledEpisode(creator, episode.id)).playbackUrl)).toBe(
+      digest(file),
+    );
+    await until('only the video is left', async () => (await ownFiles()).length === 1);
+  });
+});
+
+it('gives up on a video that keeps crashing the encoder, and Retry works', async () => {
+  await transcodeWithAttempts(1, randomBytes(500));
+  const { runs } = encoder;
+  Object.assign(encoder, { held: false, failWith: new Error('ffmpeg was killed') });
+  const failed = await settledEpisode(creator, episode.id);
+  expect([failed.failureCode, encoder.runs]).toEqual(['processing_failed', runs + 1]);
+  await nothingIsLeft();
+
+  encoder.failWith = undefined;
+  expect((await uploadAndSettle(creator, episode.id, randomBytes(500))).uploadState).toBe('ready');
+});
+
+describe('deleting an account', () => {
+  it('removes every file by itself after a storage outage', async () => {
+    await uploadPicture(creator);
+    await uploadAndSettle(creator, episode.id, randomBytes(500));
+    await sendChunk(creator, await openUpload(creator, episode.id, 900), 0, randomBytes(300));
+    await until('the original is removed', async () => (await ownFiles()).length === 3);
+
+    let refusals = 0;
+    faults.beforeRemove = () => Promise.reject(new Error(`Outage ${++refusals}`));
+    await creator.call('deleteAccount');
+    await until('the purge has failed twice', () => refusals >= 2);
+    expect(await ownFiles()).toHaveLength(3);
+    faults.beforeRemove = undefined;
+    await nothingIsLeft();
+  });
+
+  it('stops its transcode, and removes the temporary files', async () => {
+    await transcodeWithAttempts(1, randomBytes(500));
+    expect(await filesUnder(scratchDir)).toHaveLength(2);
+    await creator.call('deleteAccount');
+    await until('the encoder stops', () => encoder.running === 0);
+    await nothingIsLeft();
+  });
+
+  const sendVideo = async () =>
+    sendChunk(creator, await openUpload(creator, episode.id, 500), 0, randomBytes(500));
+
+  it.each([
+    ['images', 401, () => creator.send('uploadImage', image)],
+    ['uploads', 404, sendVideo],
+    ['videos', 204, sendVideo],
+  ])('takes back a write to %s that lands after the purge', async (kind, status, send) => {
+    await uploadPicture(creator);
+    let late, lateRemoval;
+    faults.beforePut = async (key) => {
+      if (!key.includes(`/${kind}/`)) return;
+      await creator.call('deleteAccount');
+      await until('the purge has run', async () => (await ownFiles()).length === 0);
+      late = key;
+    };
+    faults.beforeRemove = (key) => (lateRemoval ||= late?.startsWith(key));
+    expect((await send()).status).toBe(status);
+    await until('the late file is being removed', () => lateRemoval);
+    await nothingIsLeft();
+  });
+});

@@ -1,0 +1,154 @@
+import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { delimiter, join, relative } from 'node:path';
+
+import type { Encoder } from '../src/platform/storage/encoder';
+import type { Storage } from '../src/platform/storage/storage';
+import type { ApiClient } from './api-client';
+import { headUpload, sendChunk, settledEpisode } from './publishing';
+import { until } from './until';
+
+export const digest = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');
+
+export const statusOf = async (url: string | null) => {
+  const response = await fetch(String(url));
+  await response.arrayBuffer();
+  return response.status;
+};
+
+export const textOf = async (url: string | null) => (await fetch(String(url))).text();
+
+/** Every file under a directory, which may be losing folders while it is read. */
+export async function filesUnder(directory: string): Promise<string[]> {
+  if (!existsSync(directory)) return [];
+  try {
+    const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+    return entries
+      .filter((entry) => entry.isFile())
+      .map((entry) => relative(directory, join(entry.parentPath, entry.name)));
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    return filesUnder(directory);
+  }
+}
+
+export async function newEpisode(creator: ApiClient) {
+  const { id } = await creator.call('createSeries', { body: { name: 'Monsoon' } });
+  return creator.call('createEpisode', { params: { id }, body: { number: 1, title: 'Rain' } });
+}
+
+export const openUpload = async (creator: ApiClient, id: string, size: number) =>
+  (await creator.call('startUpload', { params: { id }, body: { size, fileName: 'a.mp4' } }))
+    .uploadUrl;
+
+export const offsetOf = async (creator: ApiClient, uploadUrl: string) =>
+  Number((await headUpload(creator, uploadUrl)).headers.get('upload-offset') ?? Number.NaN);
+
+export async function uploadBytes(creator: ApiClient, episodeId: string, bytes: Uint8Array) {
+  const uploadUrl = await openUpload(creator, episodeId, bytes.length);
+  const { status } = await sendChunk(creator, uploadUrl, 0, bytes);
+  if (status !== 204) throw new Error(`The upload gave ${status}`);
+  return uploadUrl;
+}
+
+export async function uploadAndSettle(creator: ApiClient, episodeId: string, bytes: Uint8Array) {
+  await uploadBytes(creator, episodeId, bytes);
+  return settledEpisode(creator, episodeId);
+}
+
+/** A PATCH whose body the test writes bit by bit. Its status is 0 if the connection breaks. */
+export function openChunk(creator: ApiClient, uploadUrl: string, offset: number, length: number) {
+  const body = request(uploadUrl, {
+    method: 'PATCH',
+    agent: false,
+    headers: {
+      ...creator.authorization,
+      'tus-resumable': '1.0.0',
+      'upload-offset': offset,
+      'content-length': length,
+      'content-type': 'application/offset+octet-stream',
+    },
+  });
+  const status = new Promise<number>((resolve) => {
+    body.on('response', (response) => resolve(response.resume().statusCode ?? 0));
+    body.on('error', () => resolve(0));
+  });
+  return { body, status };
+}
+
+/** Every file that a player can reach from a master playlist. */
+export async function ladderUrls(playlistUrl: string): Promise<string[]> {
+  const names = (await textOf(playlistUrl)).match(/^[^#\s].*$|(?<=URI=")[^"]+/gm) ?? [];
+  const urls = names.map((name) => new URL(name, playlistUrl).href);
+  const below = urls.map(async (url) => (url.endsWith('.m3u8') ? ladderUrls(url) : [url]));
+  return [playlistUrl, ...(await Promise.all(below)).flat()];
+}
+
+/**
+ * An encoder that a test can hold or break. A video lasts a millisecond for each uploaded byte,
+ * and its master playlist is the upload's digest.
+ */
+export function scriptedEncoder() {
+  const script = {
+    held: false,
+    running: 0,
+    runs: 0,
+    failWith: undefined as Error | undefined,
+    encode: (async ({ input, outputDir, signal }) => {
+      const original = await readFile(input);
+      await writeFile(join(outputDir, 'master.m3u8'), digest(original));
+      script.runs++;
+      script.running++;
+      await until('the encoder is let go', () => !script.held || signal.aborted);
+      script.running--;
+      signal.throwIfAborted();
+      if (script.failWith) throw script.failWith;
+      return { durationMs: original.length, width: 90, height: 160 };
+    }) as Encoder,
+  };
+  return script;
+}
+
+/** Real storage, with a hook before each write and removal that can wait or throw. */
+export function faultyStorage() {
+  const faults = {
+    beforePut: undefined as ((key: string) => unknown) | undefined,
+    beforeRemove: undefined as ((key: string) => unknown) | undefined,
+    wrap: (real: Storage): Storage => ({
+      ...real,
+      async put(key, bytes) {
+        await faults.beforePut?.(key);
+        await real.put(key, bytes);
+      },
+      async remove(key) {
+        await faults.beforeRemove?.(key);
+        await real.remove(key);
+      },
+    }),
+  };
+  return faults;
+}
+
+/** A PATH whose ffmpeg is the real one, but does not exit from a ladder while it is held. */
+export async function holdableFfmpeg(directory: string) {
+  const real = execFileSync('sh', ['-c', 'command -v ffmpeg'], { encoding: 'utf8' }).trim();
+  const [hold, reached] = [join(directory, 'hold'), join(directory, 'reached')];
+  const script = `#!/bin/sh
+"${real}" "$@" || exit
+case "$*" in *hls_time*) while [ -e "${hold}" ]; do touch "${reached}"; sleep 0.1; done ;; esac
+`;
+  await mkdir(directory, { recursive: true });
+  await writeFile(join(directory, 'ffmpeg'), script, { mode: 0o755 });
+  return {
+    PATH: `${directory}${delimiter}${process.env.PATH}`,
+    async hold() {
+      await rm(reached, { force: true });
+      await writeFile(hold, '');
+    },
+    isHolding: () => existsSync(reached),
+    release: () => rm(hold, { force: true }),
+  };
+}

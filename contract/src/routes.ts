@@ -255,6 +255,13 @@ export const routes = {
     query: input.pageQuery,
     reply: reply.productPage,
   },
+  getOwnProduct: {
+    method: 'GET',
+    path: '/me/products/:id',
+    access: 'user',
+    summary: 'Read your product, with what a change to it would affect',
+    reply: reply.ownProduct,
+  },
   createProduct: {
     method: 'POST',
     path: '/products',

@@ -13,6 +13,7 @@ import { ToastHost } from '@/components/toast';
 import { usePush } from '@/inbox/use-push';
 import { PlayerHost } from '@/player/player-host';
 import { watchScreenOptions } from '@/player/watch-screen-options';
+import { useUploads } from '@/studio/uploads/use-uploads';
 import { useBackgroundSync } from '@/sync/use-background-sync';
 import { colors } from '@/theme';
 
@@ -33,6 +34,7 @@ const navigationTheme = {
 /** Work that goes on behind every screen of a signed-in user. */
 function SignedInWork() {
   usePush();
+  useUploads();
   return null;
 }
 

@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { CueEditorScreen } from '@/studio/cues/cue-editor-screen';
+
+export default function CueEditorRoute() {
+  const { seriesId, episodeId, id } = useLocalSearchParams<{
+    seriesId: string;
+    episodeId: string;
+    id?: string;
+  }>();
+  return <CueEditorScreen seriesId={seriesId} episodeId={episodeId} id={id} />;
+}

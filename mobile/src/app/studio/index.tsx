@@ -1,0 +1,1 @@
+export { MySeriesScreen as default } from '@/studio/series/my-series-screen';

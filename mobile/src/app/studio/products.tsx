@@ -1,0 +1,1 @@
+export { ProductLibraryScreen as default } from '@/studio/products/product-library-screen';

@@ -1,0 +1,72 @@
+import type { Series } from '@microdrama/contract';
+import { router } from 'expo-router';
+
+import { Artwork } from '@/components/artwork';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ListRow } from '@/components/list-row';
+import { NoticeCard } from '@/components/notice-card';
+import { PageFrame } from '@/components/page-frame';
+import { PagedList } from '@/components/paged-list';
+import { useRefetchOnReturn } from '@/components/use-refetch-on-return';
+import { t } from '@/i18n';
+
+import { useOwnSeriesList } from '../queries';
+import { StatusBadge } from './status-badge';
+
+function SeriesRow({ series }: { series: Series }) {
+  const { id, name, genre, status, thumbnailUrl, episodeCount } = series;
+  const facts = [
+    genre && t(`common.genres.${genre}`),
+    t('common.episodeCount', { count: episodeCount }),
+  ];
+  const subtitle = facts.filter(Boolean).join(' · ');
+  return (
+    <ListRow
+      title={name}
+      subtitle={subtitle}
+      label={[name, t(`studio.status.${status}`), subtitle].join(', ')}
+      leading={<Artwork uri={thumbnailUrl} name={name} width={48} />}
+      onPress={() => router.push({ pathname: '/studio/series', params: { id } })}
+    >
+      <StatusBadge status={status} />
+    </ListRow>
+  );
+}
+
+export function MySeriesScreen() {
+  const list = useOwnSeriesList();
+  useRefetchOnReturn(list.refetch);
+  return (
+    <PageFrame
+      title={t('studio.mySeries.title')}
+      action={
+        <IconButton
+          icon="pricetags-outline"
+          label={t('studio.products.title')}
+          onPress={() => router.push('/studio/products')}
+        />
+      }
+      footer={
+        <Button
+          label={t('studio.mySeries.create')}
+          icon="add"
+          onPress={() => router.push('/studio/series')}
+        />
+      }
+    >
+      <PagedList
+        query={list}
+        items={list.data}
+        renderItem={({ item }) => <SeriesRow series={item} />}
+        empty={
+          <NoticeCard
+            icon="film-outline"
+            title={t('studio.mySeries.emptyTitle')}
+            caption={t('studio.mySeries.emptyCaption')}
+          />
+        }
+      />
+    </PageFrame>
+  );
+}

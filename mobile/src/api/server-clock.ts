@@ -13,14 +13,13 @@ export function createServerClock(
       offsetMs = savedOffsetMs;
     },
     /**
-     * A reply was stamped between its request and its arrival. An offset that agrees with that
-     * stays, so a slow reply cannot spoil a good one. Otherwise the earliest that agrees is taken,
-     * since the server clamps times in its future.
+     * A reply was stamped between its request and its arrival. The offset moves just far enough
+     * to agree with that, so a slow reply cannot spoil what a quick one taught.
      */
     observe(serverTime: number, sentAt: number) {
-      const earliest = serverTime - deviceNow();
-      if (offsetMs >= earliest && offsetMs <= serverTime - sentAt) return;
-      offsetMs = earliest;
+      const agreed = Math.max(serverTime - deviceNow(), Math.min(offsetMs, serverTime - sentAt));
+      if (agreed === offsetMs) return;
+      offsetMs = agreed;
       onCorrected(offsetMs);
     },
   };

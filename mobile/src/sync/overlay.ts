@@ -9,7 +9,7 @@ import {
   type SeriesDetail,
 } from '@microdrama/contract';
 
-import type { LocalFavorite, LocalProgress, QueueState } from './write-queue';
+import type { LocalFavorite, LocalProgress, QueueState } from './queue-state';
 
 /** A list reply, with the number of batches that had been sent when it was asked for. */
 export interface Listed<Item> {

@@ -5,7 +5,8 @@ import { useSession } from '@/api/session';
 import { registerUserData } from '@/storage/user-data';
 import { createUserStore } from '@/storage/user-store';
 
-import { createWriteQueue, emptyQueue, type LocalProgress } from './write-queue';
+import { emptyQueue, type LocalProgress } from './queue-state';
+import { createWriteQueue } from './write-queue';
 
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 60_000;
@@ -26,7 +27,7 @@ let failures = 0;
 
 registerUserData({
   open: writeQueue.adoptCheckpoint,
-  hasUnsent: () => writeQueue.unsentCount() > 0,
+  hasUnsent: writeQueue.hasUnsent,
   wipe() {
     clearTimeout(retryTimer);
     failures = 0;

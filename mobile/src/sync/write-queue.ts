@@ -1,38 +1,15 @@
-import {
-  type EventWrite,
-  type FavoriteWrite,
-  limits,
-  type ProgressWrite,
-  type SeriesCard,
-} from '@microdrama/contract';
+import { type EventWrite, limits, type SeriesCard } from '@microdrama/contract';
 
 import type { Requester } from '../api/transport';
-
-export type LocalProgress = ProgressWrite & { seriesId: string };
-
-/** It carries its series, so that Favorites can show it before the server has heard of it. */
-export type LocalFavorite = FavoriteWrite & { series: SeriesCard };
-
-/**
- * The latest write for each episode and series. A write stays after it is sent, because cached
- * replies are older than it until they are fetched again.
- */
-export interface QueueState {
-  progress: Record<string, LocalProgress>;
-  favorites: Record<string, LocalFavorite>;
-  events: EventWrite[];
-  /** For each sent write, by its episode or series id, the number of the batch that took it. */
-  sentIn: Record<string, number>;
-  batchesSent: number;
-}
-
-export const emptyQueue: QueueState = {
-  progress: {},
-  favorites: {},
-  events: [],
-  sentIn: {},
-  batchesSent: 0,
-};
+import {
+  type LocalProgress,
+  markSent,
+  type QueueState,
+  unsent,
+  type WriteKind,
+  type WriteOf,
+  withWrite,
+} from './queue-state';
 
 export interface Stored<State> {
   get(): State;
@@ -49,22 +26,20 @@ export interface QueueParts {
 
 export type Position = Omit<LocalProgress, 'updatedAt'>;
 
-export const SENT_WRITES_KEPT = 300;
+/** Sends batches one at a time, until none is waiting or one fails. */
+function createLane<Item>(waiting: () => Item[], send: (batch: Item[]) => Promise<void>) {
+  const hasUnsent = () => waiting().length > 0;
+  let running: Promise<void> | null = null;
 
-const without = <T>(record: Record<string, T>, drop: (key: string) => boolean) =>
-  Object.fromEntries(Object.entries(record).filter(([key]) => !drop(key)));
+  async function run(): Promise<void> {
+    try {
+      while (hasUnsent()) await send(waiting().slice(0, limits.batchItems));
+    } finally {
+      running = null;
+    }
+  }
 
-function withoutOldestSent(state: QueueState): QueueState {
-  const newestFirst = Object.entries(state.sentIn).sort(([, a], [, b]) => b - a);
-  const dropped = new Set(newestFirst.slice(SENT_WRITES_KEPT).map(([key]) => key));
-  if (dropped.size === 0) return state;
-  const drop = (key: string) => dropped.has(key);
-  return {
-    ...state,
-    progress: without(state.progress, drop),
-    favorites: without(state.favorites, drop),
-    sentIn: without(state.sentIn, drop),
-  };
+  return { hasUnsent, drain: () => (hasUnsent() ? (running ??= run()) : running) };
 }
 
 /** Holds progress, favorites and events until the server has taken them. */
@@ -82,17 +57,8 @@ export function createWriteQueue({ queue, checkpoint, request, now }: QueueParts
     return { ...position, updatedAt: stampAfter(queue.get().progress[episodeId], sameEpisode) };
   }
 
-  function put<Kind extends 'progress' | 'favorites'>(
-    kind: Kind,
-    key: string,
-    write: QueueState[Kind][string],
-  ): Promise<void> {
-    const state = queue.get();
-    return queue.set({
-      [kind]: { ...state[kind], [key]: write },
-      sentIn: without(state.sentIn, (sent) => sent === key),
-    });
-  }
+  const put = <Kind extends WriteKind>(kind: Kind, key: string, write: WriteOf<Kind>) =>
+    queue.set(withWrite(queue.get(), kind, key, write));
 
   /** Queues a checkpoint that no save has followed, as after a kill. */
   async function adoptCheckpoint(): Promise<void> {
@@ -106,71 +72,44 @@ export function createWriteQueue({ queue, checkpoint, request, now }: QueueParts
     ]);
   }
 
-  function unsent<Write>(writes: Record<string, Write>): [string, Write][] {
-    const { sentIn } = queue.get();
-    return Object.entries(writes).filter(([key]) => !sentIn[key]);
-  }
-
-  async function drain<Kind extends 'progress' | 'favorites'>(
+  function latestWritesLane<Kind extends WriteKind>(
     kind: Kind,
-    send: (writes: QueueState[Kind][string][]) => Promise<unknown>,
-  ): Promise<void> {
-    type Writes = Record<string, QueueState[Kind][string]>;
-    const batch = unsent(queue.get()[kind] as Writes).slice(0, limits.batchItems);
-    if (batch.length === 0) return;
-    await send(batch.map(([, write]) => write));
-
-    const state = queue.get();
-    const batchesSent = state.batchesSent + 1;
-    const sentIn = { ...state.sentIn };
-    const writes = { ...state[kind] } as Writes;
-    const serverNow = new Date(now()).toISOString();
-    for (const [key, write] of batch) {
-      // One that was replaced in flight is still to be sent.
-      if (writes[key] !== write) continue;
-      sentIn[key] = batchesSent;
-      // The server clamps a future time. Left as it is, it would hide newer writes here.
-      if (write.updatedAt > serverNow) writes[key] = { ...write, updatedAt: serverNow };
-    }
-    await queue.set(withoutOldestSent({ ...state, [kind]: writes, sentIn, batchesSent }));
-    await drain(kind, send);
+    send: (writes: WriteOf<Kind>[]) => Promise<unknown>,
+  ) {
+    return createLane(
+      () => unsent(queue.get(), kind),
+      async (batch) => {
+        await send(batch.map(([, write]) => write));
+        await queue.set(markSent(queue.get(), kind, batch, new Date(now()).toISOString()));
+      },
+    );
   }
 
-  async function drainEvents(): Promise<void> {
-    const items = queue.get().events.slice(0, limits.batchItems);
-    if (items.length === 0) return;
-    await request('recordEvents', { body: { items } });
-    const sent = new Set(items.map(({ id }) => id));
-    await queue.set({ events: queue.get().events.filter(({ id }) => !sent.has(id)) });
-    await drainEvents();
-  }
+  // Each kind goes by itself, so trouble with one holds back no other.
+  const lanes = [
+    latestWritesLane('progress', (writes) => {
+      const items = writes.map(({ seriesId: _local, ...item }) => item);
+      return request('saveProgress', { body: { items } });
+    }),
+    latestWritesLane('favorites', (writes) => {
+      const items = writes.map(({ series: _local, ...item }) => item);
+      return request('saveFavorites', { body: { items } });
+    }),
+    createLane(
+      () => queue.get().events,
+      async (items) => {
+        await request('recordEvents', { body: { items } });
+        const sent = new Set(items.map(({ id }) => id));
+        await queue.set({ events: queue.get().events.filter(({ id }) => !sent.has(id)) });
+      },
+    ),
+  ];
 
-  function unsentCount(): number {
-    const { progress, favorites, events } = queue.get();
-    return unsent(progress).length + unsent(favorites).length + events.length;
-  }
-
-  async function sendAll(): Promise<void> {
-    // Each kind goes by itself, so trouble with one holds back no other.
-    const results = await Promise.allSettled([
-      drain('progress', (writes) => {
-        const items = writes.map(({ seriesId: _local, ...item }) => item);
-        return request('saveProgress', { body: { items } });
-      }),
-      drain('favorites', (writes) => {
-        const items = writes.map(({ series: _local, ...item }) => item);
-        return request('saveFavorites', { body: { items } });
-      }),
-      drainEvents(),
-    ]);
-    if (results.every(({ status }) => status === 'fulfilled') && unsentCount() > 0) await sendAll();
-  }
-
-  let sending: Promise<void> | null = null;
+  const hasUnsent = () => lanes.some((lane) => lane.hasUnsent());
 
   return {
     adoptCheckpoint,
-    unsentCount,
+    hasUnsent,
 
     async saveProgress(position: Position): Promise<void> {
       const superseded = checkpoint.get().latest?.episodeId === position.episodeId;
@@ -198,8 +137,8 @@ export function createWriteQueue({ queue, checkpoint, request, now }: QueueParts
 
     /** Sends all that it can, and says whether nothing is left. It never rejects. */
     async flush(): Promise<boolean> {
-      await (sending ??= sendAll().finally(() => (sending = null)));
-      return unsentCount() === 0;
+      await Promise.allSettled(lanes.map(async (lane) => lane.drain()));
+      return !hasUnsent();
     },
   };
 }

@@ -25,5 +25,5 @@ async function explain(error: unknown): Promise<Setback> {
 }
 
 /** The phone is wiped only once the server has said that the account is gone. */
-export const deleteAccount = (): Promise<Setback | void> =>
-  askTwice().then(() => endSession('deleted'), explain);
+export const deleteAccount = (): Promise<Setback | null> =>
+  askTwice().then(() => endSession('deleted').then(() => null), explain);

@@ -17,7 +17,7 @@ import { deleteAccount, type Setback } from './delete-account';
 import { DeletionSummary } from './deletion-summary';
 import { LogOutButton } from './log-out-button';
 
-function problemText(setback: Setback | void, online: boolean): string | null {
+function problemText(setback: Setback | null | undefined, online: boolean): string | null {
   if (setback?.outcome === 'unconfirmed') return t('account.deletion.unconfirmed');
   if (!online) return t('account.deletion.offline');
   if (!setback) return null;

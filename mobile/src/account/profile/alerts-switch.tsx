@@ -16,8 +16,7 @@ export function AlertsSwitch({ enabled }: { enabled: boolean }) {
   const save = useMutation({
     mutationFn: (pushEnabled: boolean) => saveProfile({ pushEnabled }),
     onSuccess(_saved, pushEnabled) {
-      // Not awaited: a slow gateway must not hold the switch.
-      void pushGateway.setEnabled(pushEnabled);
+      // The inbox follows the profile by itself. A slow gateway must not hold the switch.
       if (pushEnabled) void pushGateway.register().then((token) => setDenied(token === null));
     },
     onError: toastFailure,

@@ -1,0 +1,135 @@
+import { act, screen } from '@testing-library/react-native';
+import { launchCameraAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { api, refuse } from '../../../testing/api';
+import { button, openApp, pass, press, type } from '../../../testing/app';
+import { phone, setOnline } from '../../../testing/phone';
+import { aProfile } from '../../../testing/replies';
+
+const PHOTO_URL = 'https://api.example.com/media/photo';
+
+const savedBodies = () => api.calls('saveProfile').map(({ body }) => body);
+const alertsSwitch = () => screen.getByRole('switch', { name: 'Notifications' });
+
+function openProfile(fields = {}) {
+  let profile = aProfile({ name: 'Asha', username: 'asha', ...fields });
+  api.on('getProfile', () => profile);
+  api.on('saveProfile', ({ body }) => (profile = { ...profile, ...body }));
+  return openApp('/profile');
+}
+
+test.each([
+  ['user', 0],
+  ['reviewer', 1],
+])('the role %s, as the server gives it now, sees %i Review Queue', async (role, count) => {
+  await openProfile({ role });
+  await screen.findByText('@asha');
+  expect(screen.queryAllByRole('button', { name: 'Review Queue' })).toHaveLength(count);
+  expect(button('My Series')).toBeOnTheScreen();
+  expect(button('Creator Dashboard')).toBeOnTheScreen();
+});
+
+describe('the notification toggle', () => {
+  test('is saved, and a denied permission links to Settings', async () => {
+    phone.permissions.alerts = 'denied';
+    await openProfile({ pushEnabled: false });
+    await press('Notifications', 'switch');
+    expect(await screen.findByText(/Alerts are blocked/)).toBeOnTheScreen();
+    expect(savedBodies()).toEqual([{ pushEnabled: true }]);
+    expect(alertsSwitch()).toBeChecked();
+    await press('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('goes back, and says why, when it cannot be saved', async () => {
+    await openProfile();
+    await screen.findByText('@asha');
+    act(() => setOnline(false));
+    await press('Notifications', 'switch');
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(alertsSwitch()).toBeChecked();
+  });
+});
+
+describe('Edit Profile', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openProfile();
+    await press('Edit Profile');
+  });
+
+  test('sends only what changed, and returns to a Profile that shows it', async () => {
+    await type('Name', ' आशा कपूर ');
+    await type('Username', '');
+    await press('Save');
+    expect(await screen.findByText('आशा कपूर')).toBeOnTheScreen();
+    expect(savedBodies()).toEqual([{ name: 'आशा कपूर', username: null }]);
+    expect(app.getPathname()).toBe('/profile');
+  });
+
+  test('shows every broken limit beside its field', async () => {
+    await type('Name', 'a'.repeat(61));
+    await type('Username', 'a b');
+    await type('Bio', '🎬'.repeat(161));
+    await type('Email', 'asha@home');
+    await press('Save');
+    for (const message of [/1 to 60/, /3 to 20/, /at most 160/, /valid email/]) {
+      expect(screen.getByText(message)).toBeOnTheScreen();
+    }
+    expect(savedBodies()).toEqual([]);
+  });
+
+  test('keeps what was typed after a refusal, and asks before losing it', async () => {
+    api.on('saveProfile', refuse('username_taken', { field: 'username' }));
+    await type('Username', 'taken');
+    await press('Save');
+    expect(screen.getByText('That username is taken')).toBeOnTheScreen();
+    await press('Close');
+    await press('Keep editing');
+    expect(screen.getByLabelText('Username')).toHaveDisplayValue('taken');
+  });
+
+  test.each(['Choose from gallery', 'Take a photo'])(
+    '"%s" gives a 512 px square, which is uploaded and saved',
+    async (source) => {
+      phone.picked = { uri: 'file:///a.heic', mimeType: 'image/heic', width: 3000, height: 4000 };
+      api.on('uploadImage', { url: PHOTO_URL });
+      await press(`Photo: ${source}`);
+      await screen.findByLabelText('Photo added');
+      await press('Save');
+      expect(phone.savedImages).toEqual([
+        {
+          crop: { originX: 0, originY: 500, width: 3000, height: 3000 },
+          resize: { width: 512, height: 512 },
+          format: 'jpeg',
+        },
+      ]);
+      expect(Buffer.from(api.calls('uploadImage')[0].body).toString()).toBe('picture');
+      expect(savedBodies()).toEqual([{ photoUrl: PHOTO_URL }]);
+    },
+  );
+
+  test('explains a denied camera, and links to Settings', async () => {
+    phone.permissions.camera = 'denied';
+    await press('Photo: Take a photo');
+    expect(await screen.findByText(/The camera is needed/)).toBeOnTheScreen();
+    expect(launchCameraAsync).not.toHaveBeenCalled();
+    await press('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('explains a denied gallery', async () => {
+    phone.picked = Object.assign(new Error('Rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    await press('Photo: Choose from gallery');
+    expect(await screen.findByText(/Access to your photos/)).toBeOnTheScreen();
+  });
+
+  test('changes nothing when the picker is cancelled', async () => {
+    await press('Photo: Choose from gallery');
+    await pass(100);
+    await press('Close');
+    expect(app.getPathname()).toBe('/profile');
+  });
+});

@@ -1,0 +1,83 @@
+import type { EventWrite, FavoriteWrite, ProgressWrite, SeriesCard } from '@microdrama/contract';
+
+export type LocalProgress = ProgressWrite & { seriesId: string };
+
+/** It carries its series, so that Favorites can show it before the server has heard of it. */
+export type LocalFavorite = FavoriteWrite & { series: SeriesCard };
+
+/**
+ * The latest write for each episode and series. A write stays after it is sent, because cached
+ * replies are older than it until they are fetched again.
+ */
+export interface QueueState {
+  progress: Record<string, LocalProgress>;
+  favorites: Record<string, LocalFavorite>;
+  events: EventWrite[];
+  /** For each sent write, by its episode or series id, the number of the batch that took it. */
+  sentIn: Record<string, number>;
+  batchesSent: number;
+}
+
+export const emptyQueue: QueueState = {
+  progress: {},
+  favorites: {},
+  events: [],
+  sentIn: {},
+  batchesSent: 0,
+};
+
+export type WriteKind = 'progress' | 'favorites';
+export type WriteOf<Kind extends WriteKind> = QueueState[Kind][string];
+type Keyed<Kind extends WriteKind> = [key: string, write: WriteOf<Kind>];
+
+export const SENT_WRITES_KEPT = 300;
+
+const writesOf = <Kind extends WriteKind>(state: QueueState, kind: Kind) =>
+  state[kind] as Record<string, WriteOf<Kind>>;
+
+const without = <T>(record: Record<string, T>, keys: Set<string>) =>
+  Object.fromEntries(Object.entries(record).filter(([key]) => !keys.has(key)));
+
+export const unsent = <Kind extends WriteKind>(state: QueueState, kind: Kind): Keyed<Kind>[] =>
+  Object.entries(writesOf(state, kind)).filter(([key]) => !state.sentIn[key]);
+
+export const withWrite = <Kind extends WriteKind>(
+  state: QueueState,
+  kind: Kind,
+  key: string,
+  write: WriteOf<Kind>,
+): QueueState => ({
+  ...state,
+  [kind]: { ...state[kind], [key]: write },
+  sentIn: without(state.sentIn, new Set([key])),
+});
+
+function withoutOldestSent(state: QueueState): QueueState {
+  const newestFirst = Object.entries(state.sentIn).sort(([, a], [, b]) => b - a);
+  const dropped = new Set(newestFirst.slice(SENT_WRITES_KEPT).map(([key]) => key));
+  return {
+    ...state,
+    progress: without(state.progress, dropped),
+    favorites: without(state.favorites, dropped),
+    sentIn: without(state.sentIn, dropped),
+  };
+}
+
+export function markSent<Kind extends WriteKind>(
+  state: QueueState,
+  kind: Kind,
+  batch: Keyed<Kind>[],
+  serverNow: string,
+): QueueState {
+  const batchesSent = state.batchesSent + 1;
+  const sentIn = { ...state.sentIn };
+  const writes = { ...writesOf(state, kind) };
+  for (const [key, write] of batch) {
+    // One that was replaced in flight is still to be sent.
+    if (writes[key] !== write) continue;
+    sentIn[key] = batchesSent;
+    // The server clamps a future time. Left as it is, it would hide newer writes here.
+    if (write.updatedAt > serverNow) writes[key] = { ...write, updatedAt: serverNow };
+  }
+  return withoutOldestSent({ ...state, [kind]: writes, sentIn, batchesSent });
+}

@@ -15,6 +15,9 @@ import { colors, sizes, space } from '@/theme';
 import { creatorOf, factsOf } from './series-cards';
 import { useTileLayout } from './tile-layout';
 
+// Posters keep faces high and lettering low, so most of the crop comes off the bottom.
+const CROP_FROM_TOP = 0.15;
+
 /** Tall, but short enough that the first episodes show under it. */
 export function useHeroHeight() {
   const { page } = useTileLayout();
@@ -29,6 +32,7 @@ interface Props {
 export function SeriesHero({ series, scrolled }: Props) {
   const height = useHeroHeight();
   const { page } = useTileLayout();
+  const cropped = page / sizes.posterRatio - height;
   const lag = useReducedMotion() ? 0 : 0.45;
   const trailing = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.min(Math.max(scrolled.get(), 0), height) * lag }],
@@ -41,12 +45,12 @@ export function SeriesHero({ series, scrolled }: Props) {
             uri={series.thumbnailUrl}
             name={series.name}
             width={page}
-            ratio={page / height}
+            style={{ marginTop: -cropped * CROP_FROM_TOP }}
           />
         </Animated.View>
         <LinearGradient
           colors={[colors.scrim, colors.pageClear, colors.pageClear, colors.page]}
-          locations={[0, 0.25, 0.5, 0.97]}
+          locations={[0, 0.25, 0.55, 0.93]}
           style={StyleSheet.absoluteFill}
         />
       </View>

@@ -27,7 +27,7 @@ function withRead<Page extends InboxPage>(pages: Page[], ids: string[]): Page[] 
   }));
 }
 
-/** Sends what was read. What fails stays, and goes when the inbox is next fetched. */
+/** Sends what was read. What fails stays, and goes on reconnecting or after the next fetch. */
 export async function sendReads(): Promise<void> {
   const ids = unsentReads.get().ids.slice(0, limits.batchItems);
   if (ids.length === 0) return;

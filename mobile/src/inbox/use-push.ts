@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { queryClient } from '@/api/query-client';
+import { useOnline } from '@/components/use-online';
 import { seriesQuery } from '@/sync/series';
 
 import { sendReads, useInbox } from './inbox-query';
@@ -16,11 +17,14 @@ function receive({ target, opened }: Push): void {
 /** While signed in: follows the profile's toggle, opens tapped alerts, and sends late reads. */
 export function usePush(): void {
   const enabled = useProfile().data?.pushEnabled;
+  const online = useOnline();
   const { dataUpdatedAt } = useInbox();
 
   useEffect(() => pushGateway.onReceive(receive), []);
   useEffect(() => {
     if (enabled !== undefined) pushGateway.setEnabled(enabled);
   }, [enabled]);
-  useEffect(() => void sendReads(), [dataUpdatedAt]);
+  useEffect(() => {
+    if (online) void sendReads();
+  }, [online, dataUpdatedAt]);
 }

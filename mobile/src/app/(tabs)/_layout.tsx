@@ -31,7 +31,7 @@ export default function TabsLayout() {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500' },
         // Four labels fill a small phone. iOS enlarges a tab on a long press instead.
         tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {

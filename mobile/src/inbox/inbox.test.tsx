@@ -1,0 +1,195 @@
+import { requestPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
+import { act, cleanup, screen } from 'expo-router/testing-library';
+
+import { profileQuery } from '@/api/profile';
+import { queryClient } from '@/api/query-client';
+import { endSession } from '@/api/session';
+
+import { api, refuse } from '../../testing/api';
+import { button, openApp, pass, press } from '../../testing/app';
+import { phone, setAppState, setOnline, tapAlert } from '../../testing/phone';
+import { anInboxItem, aProfile, aSeries } from '../../testing/replies';
+
+const PAGE = 5;
+
+/** An inbox on the server, newest first, that a test can add to. */
+function serve(...items) {
+  api.on('listNotifications', ({ query }) => {
+    const from = Number(query.cursor ?? 0);
+    return {
+      items: items.slice(from, from + PAGE),
+      unreadCount: items.filter(({ read }) => !read).length,
+      ...(from + PAGE < items.length && { nextCursor: String(from + PAGE) }),
+    };
+  });
+  api.on('markRead', ({ body }) => {
+    for (const item of items) item.read ||= body.ids.includes(item.id);
+  });
+  return items;
+}
+
+const numbered = (count) =>
+  Array.from({ length: count }, (_item, index) => anInboxItem({ title: `Item ${index}` }));
+
+const alerted = () => phone.alerts.map(({ content }) => content.title);
+
+async function comeBack() {
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+  await pass(10);
+}
+
+describe('the inbox', () => {
+  test('says what it is for while empty, and asks for no permission', async () => {
+    phone.permissions.alerts = 'undetermined';
+    await openApp('/notifications');
+    expect(await screen.findByText('Nothing new')).toBeVisible();
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('marks a tapped item as read, lowers the badge, and opens its episode', async () => {
+    const series = aSeries();
+    const targetId = series.episodes[2].id;
+    api.on('getSeries', series);
+    api.on('getEpisode', series.episodes[2]);
+    const [item] = serve(
+      anInboxItem({ title: 'Episode 3', targetType: 'episode', targetId, seriesId: series.id }),
+      anInboxItem(),
+    );
+    const app = await openApp('/notifications');
+    expect(await screen.findByLabelText('Notifications, 2 unread')).toBeVisible();
+
+    await press(/^Unread\. Episode 3/);
+    expect(app.getPathnameWithParams()).toBe(`/watch/${series.id}?episode=${targetId}`);
+    expect(item.read).toBe(true);
+    const hidden = { includeHiddenElements: true };
+    expect(await screen.findByLabelText('Notifications, 1 unread', hidden)).toBeOnTheScreen();
+  });
+
+  test('says that an item’s deleted series is no longer available', async () => {
+    api.on('getSeries', refuse('not_found'));
+    serve(anInboxItem({ targetType: 'series', targetId: aSeries().id }));
+    await openApp('/notifications');
+    await press(/^Unread/);
+    expect(await screen.findByText('No longer available')).toBeVisible();
+  });
+
+  test('keeps what was read offline, and sends it on reconnecting', async () => {
+    const [item] = serve(anInboxItem());
+    await openApp('/notifications');
+    await screen.findByLabelText(/^Unread/);
+
+    act(() => setOnline(false));
+    await press(/^Unread/);
+    expect(button(/^New this week/)).toBeVisible();
+    expect(item.read).toBe(false);
+
+    act(() => setOnline(true));
+    await pass(10);
+    expect(item.read).toBe(true);
+    expect(button(/^New this week/)).toBeVisible();
+  });
+
+  test('marks all as read, also on pages that were not loaded', async () => {
+    const items = serve(...numbered(2 * PAGE + 1));
+    await openApp('/notifications');
+    await press('Mark all as read');
+    await pass(10);
+    expect(items.filter(({ read }) => !read)).toEqual([]);
+    expect(screen.queryByLabelText(/unread/i)).toBeNull();
+  });
+});
+
+describe('alerts', () => {
+  test('each unread item alerts once, at launch or on foreground', async () => {
+    const items = serve(anInboxItem({ title: 'First' }), anInboxItem({ read: true }));
+    await openApp();
+    await pass(10);
+    expect(alerted()).toEqual(['First']);
+
+    items.unshift(anInboxItem({ title: 'Second' }));
+    await comeBack();
+    await comeBack();
+    cleanup();
+    await openApp();
+    await pass(10);
+    expect(alerted()).toEqual(['First', 'Second']);
+  });
+
+  test('of a backlog only the newest three alert, the newest last', async () => {
+    serve(...numbered(PAGE));
+    await openApp();
+    await comeBack();
+    expect(alerted()).toEqual(['Item 2', 'Item 1', 'Item 0']);
+  });
+
+  test('the profile’s toggle silences them, and turning it on replays nothing', async () => {
+    api.on('getProfile', aProfile({ pushEnabled: false }));
+    const items = serve(anInboxItem({ title: 'While off' }));
+    await openApp();
+    await pass(10);
+
+    api.on('getProfile', aProfile());
+    await act(() => queryClient.refetchQueries(profileQuery));
+    await pass(10);
+    items.unshift(anInboxItem({ title: 'While on' }));
+    await comeBack();
+    expect(alerted()).toEqual(['While on']);
+  });
+
+  test.each([
+    ['is denied', () => (phone.permissions.alerts = 'denied')],
+    [
+      'is never answered',
+      () => {
+        phone.permissions.alerts = 'undetermined';
+        requestPermissionsAsync.mockReturnValueOnce(new Promise(() => {}));
+      },
+    ],
+    ['fails', () => scheduleNotificationAsync.mockRejectedValueOnce(new Error('Refused'))],
+  ])('the inbox works when alerting %s', async (_case, arrange) => {
+    arrange();
+    serve(anInboxItem());
+    await openApp('/notifications');
+    await press(/^Unread/);
+    await pass(10);
+    expect(button(/^New this week/)).toBeVisible();
+    expect(alerted()).toEqual([]);
+  });
+
+  test.each(['open', 'closed'])('a tap on one opens its target with the app %s', async (state) => {
+    const series = aSeries();
+    api.on('getSeries', series);
+    const [item] = serve(
+      anInboxItem({ targetType: 'series', targetId: series.id, seriesId: series.id }),
+    );
+    await openApp();
+    await pass(10);
+
+    if (state === 'closed') cleanup();
+    act(() => tapAlert(phone.alerts[0]));
+    if (state === 'closed') await openApp();
+    expect(await screen.findByRole('heading', { name: series.name })).toBeVisible();
+    expect(item.read).toBe(true);
+    expect(phone.lastAlertResponse).toBeNull();
+  });
+
+  test('deleting the account takes them down, with one whose prompt was still open', async () => {
+    const items = serve(anInboxItem({ title: 'Shown' }));
+    await openApp();
+    await pass(10);
+    expect(alerted()).toEqual(['Shown']);
+
+    let allow;
+    phone.permissions.alerts = 'undetermined';
+    requestPermissionsAsync.mockReturnValueOnce(new Promise((resolve) => (allow = resolve)));
+    items.unshift(anInboxItem({ title: 'Late' }));
+    await comeBack();
+
+    await act(() => endSession('deleted'));
+    allow({ granted: true });
+    await pass(2000);
+    expect(alerted()).toEqual([]);
+    expect([...phone.storage.values()].join()).not.toContain(items[1].id);
+  });
+});

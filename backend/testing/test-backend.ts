@@ -45,7 +45,8 @@ export async function startTestBackend(options: TestBackendOptions = {}) {
   const log = createLog('info', {
     write(line) {
       logLines.push(line);
-      if (line.includes('"level":"error"')) process.stderr.write(line);
+      // The cause of an unexpected 500 would otherwise be lost.
+      if (line.includes('A request failed')) process.stderr.write(line);
     },
   });
   const codes = new Map<string, string | undefined>();

@@ -95,6 +95,7 @@ export function readSettings(env: Environment, command: Command): Settings {
   function address(name: string, schemes = ['https', 'http']): string | undefined {
     const value = text(name);
     if (!value) return undefined;
+    if (/^[^?]*%(?![\da-f]{2})/i.test(value)) refuse(`${name} has a % that must be written as %25`);
     const known = schemes.some((scheme) => value.toLowerCase().startsWith(`${scheme}://`));
     // A socket's connection string has a user but no host, which URL does not accept.
     if (known && URL.canParse(value.replace('@/', '@localhost/'))) return value;

@@ -71,8 +71,8 @@ export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 
 export const motion = { fadeMs: 150, riseMs: 240 } as const;
 
-/** How far text follows the phone's size setting: freely, and inside bars of a fixed height. */
-export const textScale = { content: 2, bar: 1.3 } as const;
+/** How far text follows the phone's size setting: less when it is large already, or in a bar. */
+export const textScale = { content: 2, display: 1.5, bar: 1.3 } as const;
 
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 

@@ -9,16 +9,13 @@ export interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant, tone, centred, style, ...text }: AppTextProps) {
+  const face = typography[variant ?? 'body'];
+  const display = face.fontSize >= typography.section.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={textScale.content}
+      maxFontSizeMultiplier={display ? textScale.display : textScale.content}
       {...text}
-      style={[
-        typography[variant ?? 'body'],
-        { color: tones[tone ?? 'primary'] },
-        centred && { textAlign: 'center' },
-        style,
-      ]}
+      style={[face, { color: tones[tone ?? 'primary'] }, centred && { textAlign: 'center' }, style]}
     />
   );
 }

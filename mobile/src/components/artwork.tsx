@@ -22,7 +22,9 @@ interface Props {
 
 export function Artwork({ uri, name, width, ratio, style, children }: Props) {
   const [failedUri, setFailedUri] = useState<string>();
-  const shape = { width, aspectRatio: ratio ?? sizes.posterRatio };
+  const aspectRatio = ratio ?? sizes.posterRatio;
+  // With only a ratio, a row would stretch it to the height of the text beside it.
+  const shape = width === undefined ? { aspectRatio } : { width, height: width / aspectRatio };
   return (
     <View aria-hidden style={[styles.frame, shape, { backgroundColor: groundFor(name) }, style]}>
       {(!uri || uri === failedUri) && (

@@ -34,10 +34,12 @@ interface Props {
   onClose: () => void;
   /** `fill` gives a tall sheet for a list of its own. Otherwise it fits its content, and scrolls. */
   layout?: 'fit' | 'fill';
+  /** Stays in view under content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function BottomSheet({ open, title, onClose, layout, children }: Props) {
+export function BottomSheet({ open, title, onClose, layout, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   // It stays mounted while it sinks.
@@ -118,6 +120,7 @@ export function BottomSheet({ open, title, onClose, layout, children }: Props) {
                 {children}
               </ScrollView>
             )}
+            {footer ? <View style={styles.body}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

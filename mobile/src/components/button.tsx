@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, radius, space, tones } from '@/theme';
+import { colors, radius, space, textScale, tones } from '@/theme';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -32,7 +32,13 @@ export function Button({ label, variant, icon, busy, disabled, style, ...tappabl
     >
       {busy && <ActivityIndicator aria-hidden color={tones[tone]} />}
       {icon && !busy && <Icon name={icon} size={18} color={tones[tone]} />}
-      <AppText variant="button" tone={tone} centred style={styles.label}>
+      <AppText
+        variant="button"
+        tone={tone}
+        centred
+        maxFontSizeMultiplier={textScale.bar}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>

@@ -19,7 +19,7 @@ export function Chip({ label, selected, style, ...tappable }: Props) {
       style={[styles.chip, selected && styles.selected, style]}
       {...tappable}
     >
-      <AppText variant="label" tone={selected ? 'ink' : 'primary'}>
+      <AppText variant="label" centred tone={selected ? 'ink' : 'primary'}>
         {label}
       </AppText>
     </Tappable>

@@ -18,6 +18,9 @@ import { cues, episodes, products } from './tables';
 
 type ProductRow = typeof products.$inferSelect;
 
+const own = (creatorId: string, id: string) =>
+  and(eq(products.id, id), eq(products.creatorId, creatorId));
+
 const ownProductColumns = {
   ...getTableColumns(products),
   cueCount: sql<number>`(select count(*) from cues where cues.product_id = products.id)`,
@@ -38,9 +41,13 @@ const toOwnProduct = (
   reviewedSeriesCount: row.reviewedSeriesCount,
 });
 
-async function readOwnProduct(context: Context, id: string): Promise<OwnProduct> {
-  const rows = await context.db.select(ownProductColumns).from(products).where(eq(products.id, id));
-  return toOwnProduct(context, onlyRow(rows));
+export async function readOwnProduct(context: Context, id: string): Promise<OwnProduct> {
+  const [row] = await context.db
+    .select(ownProductColumns)
+    .from(products)
+    .where(own(context.caller.userId, id));
+  if (!row) throw new Refusal('not_found');
+  return toOwnProduct(context, row);
 }
 
 export async function lockOwnProduct(
@@ -50,10 +57,7 @@ export async function lockOwnProduct(
   field?: string,
 ): Promise<ProductRow> {
   await lockStudio(tx, creatorId);
-  const [row] = await tx
-    .select()
-    .from(products)
-    .where(and(eq(products.id, id), eq(products.creatorId, creatorId)));
+  const [row] = await tx.select().from(products).where(own(creatorId, id));
   if (!row) throw new Refusal('not_found', field ? { field } : {});
   return row;
 }

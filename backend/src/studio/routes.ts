@@ -5,7 +5,13 @@ import { router } from '../platform/http/router';
 import type { Services } from '../platform/services';
 import { changeCue, createCue, deleteCue } from './cues';
 import { changeEpisode, createEpisode, deleteEpisode } from './episodes';
-import { changeProduct, createProduct, deleteProduct, listProducts } from './products';
+import {
+  changeProduct,
+  createProduct,
+  deleteProduct,
+  listProducts,
+  readOwnProduct,
+} from './products';
 import { changeSeries, createSeries, deleteSeries, listOwnSeries, submitSeries } from './series';
 
 export function registerStudioRoutes(app: FastifyInstance, services: Services): void {
@@ -27,6 +33,7 @@ export function registerStudioRoutes(app: FastifyInstance, services: Services): 
   route('deleteEpisode', (call) => write(call, (tx) => deleteEpisode(tx, call.params.id)));
 
   route('listProducts', (call) => listProducts(contextOf(services, call), call.query.cursor));
+  route('getOwnProduct', (call) => readOwnProduct(contextOf(services, call), call.params.id));
   route('createProduct', (call) => write(call, (tx) => createProduct(tx, call.body)));
   route('changeProduct', (call) =>
     write(call, (tx) => changeProduct(tx, call.params.id, call.body)),

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { accounts } from '../../auth/tables';
 import { inCatalog } from '../../catalog/visibility';
@@ -29,11 +29,13 @@ export function mediaAccess({ db, settings }: Services) {
     .where(eq(videoAssets.id, anyAskedFor))
     .prepare('playing_videos');
 
+  // Only the sample creator has no phone number.
+  const served = settings.tryOut ? undefined : isNotNull(accounts.phone);
   const keptImages = db
     .select({ id: images.id, folder: accounts.mediaFolder })
     .from(images)
     .innerJoin(accounts, eq(accounts.userId, images.ownerId))
-    .where(eq(images.id, anyAskedFor))
+    .where(and(eq(images.id, anyAskedFor), served))
     .prepare('kept_images');
 
   return {

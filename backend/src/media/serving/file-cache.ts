@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Storage } from '../../platform/storage/storage';
 
-const CACHE_BYTES = 64 * 1024 * 1024;
+export const CACHE_BYTES = 64 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 512;
 
 export interface ServedFile {

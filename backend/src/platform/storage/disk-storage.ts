@@ -1,4 +1,4 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { checkedKey, type Storage } from './storage';
@@ -10,6 +10,22 @@ async function syncDirectory(directory: string): Promise<void> {
   } finally {
     await handle.close();
   }
+}
+
+const isAbsent = (error: unknown) =>
+  ['ENOENT', 'ENOTDIR'].includes((error as NodeJS.ErrnoException).code ?? '');
+
+/** One folder at a time: `rm` alone queues a whole tree's work ahead of every viewer's read. */
+async function removeGently(target: string): Promise<void> {
+  const entries = await readdir(target, { withFileTypes: true }).catch((error: unknown) => {
+    if (isAbsent(error)) return [];
+    throw error;
+  });
+  for (const entry of entries) {
+    if (entry.isDirectory()) await removeGently(path.join(target, entry.name));
+  }
+  // Retried, because a write in flight can refill a folder that was just emptied.
+  await rm(target, { recursive: true, force: true, maxRetries: 3 });
 }
 
 export function diskStorage(root: string): Storage {
@@ -33,12 +49,11 @@ export function diskStorage(root: string): Storage {
       try {
         return await readFile(pathOf(key));
       } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        if (isAbsent(error)) return null;
         throw error;
       }
     },
 
-    // Retried, because a write in flight can refill a folder that has just been emptied.
-    remove: async (key) => rm(pathOf(key), { recursive: true, force: true, maxRetries: 3 }),
+    remove: async (key) => removeGently(pathOf(key)),
   };
 }

@@ -12,14 +12,14 @@ export interface S3Settings {
   secretAccessKey?: string | undefined;
 }
 
-export function s3Storage(settings: S3Settings): Storage {
+export function s3Storage(settings: S3Settings, timeoutMs = 30_000): Storage {
   const { bucket, region, endpoint, accessKeyId, secretAccessKey } = settings;
   const client = new S3({
     region,
     ...(endpoint && { endpoint, forcePathStyle: true }),
     ...(accessKeyId && secretAccessKey && { credentials: { accessKeyId, secretAccessKey } }),
     // The SDK would otherwise wait for ever on a server that has stopped answering.
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
+    requestHandler: { connectionTimeout: 5_000, socketTimeout: timeoutMs },
   });
 
   return {
@@ -29,7 +29,11 @@ export function s3Storage(settings: S3Settings): Storage {
 
     async get(key) {
       try {
-        const { Body } = await client.getObject({ Bucket: bucket, Key: checkedKey(key) });
+        const { Body } = await client.getObject(
+          { Bucket: bucket, Key: checkedKey(key) },
+          // The socket's timeout does not cover a body that stalls after prompt headers.
+          { abortSignal: AbortSignal.timeout(timeoutMs) },
+        );
         const bytes = (await Body?.transformToByteArray()) ?? new Uint8Array();
         return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
       } catch (error) {

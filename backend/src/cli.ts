@@ -59,6 +59,8 @@ function greeting({ standIn, tryOut, dataDir, reviewerPhones }: Settings, url: s
 async function run(command: Command, { worker = true, empty = false }) {
   const settings = readSettings(process.env, command);
   const log = createLog(settings.logLevel);
+  // Output may be a file on a full disk. That costs log lines, never the server.
+  process.stdout.on('error', () => undefined);
   // Node would print the whole error, with any values that it holds.
   process.on('uncaughtException', (err) => {
     log.fatal({ err }, 'The server crashed');

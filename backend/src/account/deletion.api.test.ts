@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { routeNames, routes } from '@microdrama/contract';
+import { sql } from 'drizzle-orm';
 import { decodeJwt, SignJWT } from 'jose';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
@@ -143,6 +144,22 @@ test('an expired or ended sign-in deletes nothing, and is never told that it did
   const stale = new ApiClient(backend, await expired(user.accessToken));
   expect((await stale.refusal('deleteAccount')).code).toBe('unauthorized');
   expect((await user.call('getProfile')).userId).toBe(user.userId);
+});
+
+test('a database out of space refuses the deletion whole, and it works once there is room', async () => {
+  const { db } = backend.services;
+  const user = await signIn(backend);
+  await user.call('saveProfile', { body: { name: 'Nisha' } });
+  await db.execute(sql`create function no_space() returns trigger language plpgsql
+    as $$ begin raise disk_full; end $$`);
+  await db.execute(sql`create trigger no_space before update on users execute function no_space()`);
+  const refused = await user.send('deleteAccount');
+  await db.execute(sql`drop function no_space cascade`);
+
+  expect(refused.body.error.code).toBe('storage_full');
+  expect((await user.call('getProfile')).name).toBe('Nisha');
+  await user.call('deleteAccount');
+  expect(await tablesHolding(db, [user.userId])).toEqual(['public.users']);
 });
 
 test('the number signs in afresh at once, out of the old token’s reach', async () => {

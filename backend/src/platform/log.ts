@@ -22,7 +22,7 @@ function describeError(thrown: unknown, depth = 0): object {
 }
 
 /** One JSON object a line. Give an error as `err`. */
-export const createLog = (level: string, destination?: DestinationStream): Logger =>
+export const createLog = (level: string, destination: DestinationStream = process.stdout): Logger =>
   pino(
     {
       level,

@@ -43,7 +43,9 @@ export async function openPostgres(
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
+    // Finds the connections of a database machine that vanished without closing them.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection ended'));
   // A connection in use reports its loss through its query; unheard, the event ends the process.

@@ -20,6 +20,7 @@ export class MeteredStream {
   broken = false;
   private readonly hls: Hls;
   private readonly reconnect = new Alarm();
+  private readonly stopping = new Alarm();
   private aheadSec = 0;
   private bytesLeft = Infinity;
   private segmentSec = 1;
@@ -67,6 +68,7 @@ export class MeteredStream {
 
   destroy(): void {
     this.reconnect.clear();
+    this.stopping.clear();
     this.hls.destroy();
   }
 
@@ -81,15 +83,22 @@ export class MeteredStream {
     // Stopping before the master playlist is in would drop it for good.
     if (hls.levels.length === 0) return;
     hls.config.maxMaxBufferLength = this.aheadSec;
-    const wanted = this.aheadSec > 0;
-    if (wanted && !this.fetching) hls.startLoad(owner.positionSec, owner.landed);
-    if (!wanted && this.fetching) hls.stopLoad();
-    this.fetching = wanted;
-    this.meter();
+    this.stopping.clear();
+    if (this.aheadSec === 0) {
+      hls.pauseBuffering();
+      // In a task of its own: restarted in the same one, hls.js skips the segment that it aborted.
+      this.stopping.set(0, () => {
+        this.fetching = false;
+        hls.stopLoad();
+      });
+    } else if (this.meter() && !this.fetching) {
+      this.fetching = true;
+      hls.startLoad(owner.positionSec, owner.landed);
+    }
   }
 
-  /** Keeps to the rungs of which a segment surely fits in the bytes that are left. */
-  private meter(): void {
+  /** Keeps to the rungs of which a segment surely fits in the bytes that are left, if any does. */
+  private meter(): boolean {
     const { hls } = this;
     const affordable = hls.levels.filter(
       (level) => (level.maxBitrate * this.segmentSec) / 8 <= this.bytesLeft,
@@ -97,7 +106,9 @@ export class MeteredStream {
     const rung = Math.max(hls.loadLevel, 0);
     // A capped preload stays on its first rung: a step up would buy less time with its bytes.
     hls.autoLevelCapping = this.bytesLeft === Infinity ? -1 : Math.min(rung, affordable - 1);
-    if (affordable > 0) hls.resumeBuffering();
+    const may = affordable > 0 && this.aheadSec > 0;
+    if (may) hls.resumeBuffering();
     else hls.pauseBuffering();
+    return may;
   }
 }

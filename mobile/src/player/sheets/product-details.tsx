@@ -1,24 +1,15 @@
-import { type Episode, linkHost } from '@microdrama/contract';
+import { type Cue, linkHost } from '@microdrama/contract';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Artwork } from '@/components/artwork';
-import { Button } from '@/components/button';
-import { ErrorText } from '@/components/error-text';
 import { Icon } from '@/components/icon';
 import { t } from '@/i18n';
 import { colors, radius, space } from '@/theme';
 
-import { usePlayback } from '../playback';
-import { useOpenStore } from './use-open-store';
-
-/** The Product Sheet's content. It follows the episode, which is looked up as the sheet opens. */
-export function ProductDetails({ episode, cueId }: { episode: Episode; cueId: string }) {
-  const gone = usePlayback(({ problem }) => problem === 'gone');
-  const cue = episode.cues.find(({ id }) => id === cueId);
-  const { openStore, failed } = useOpenStore(episode);
-
-  if (!cue || gone) {
+/** The Product Sheet's content. With no cue, its product has been deleted. */
+export function ProductDetails({ cue }: { cue: Cue | undefined }) {
+  if (!cue) {
     return (
       <View role="alert" style={styles.gone}>
         <AppText variant="section" centred>
@@ -35,9 +26,9 @@ export function ProductDetails({ episode, cueId }: { episode: Episode; cueId: st
   return (
     <>
       <View style={styles.product}>
-        <Artwork uri={imageUrl} name={title} width={124} ratio={1} style={styles.image} />
+        <Artwork uri={imageUrl} name={title} width={112} ratio={1} style={styles.image} />
         <View style={styles.text}>
-          <AppText variant="section">{title}</AppText>
+          <AppText variant="heading">{title}</AppText>
           {priceText ? (
             <AppText variant="section" tone="action">
               {priceText}
@@ -54,8 +45,6 @@ export function ProductDetails({ episode, cueId }: { episode: Episode; cueId: st
           </AppText>
         </View>
       </View>
-      {failed && <ErrorText message={t('player.storeFailed')} />}
-      <Button icon="open-outline" label={t('player.openStore')} onPress={() => openStore(cue)} />
     </>
   );
 }

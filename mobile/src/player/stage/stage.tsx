@@ -20,13 +20,17 @@ export function Stage() {
       aria-hidden={!open}
       style={[styles.stage, !open && styles.closed]}
     >
-      <Pager offset={offset} />
+      <View style={styles.window}>
+        <Pager offset={offset} />
+      </View>
       {series && episode && <Controls series={series} episode={episode} swipe={swipe} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.page },
+  stage: { position: 'absolute', inset: 0, backgroundColor: colors.page },
+  // It holds no control, since a browser scrolls a clipped box to bring one into view.
+  window: { flex: 1, overflow: 'hidden' },
   closed: { opacity: 0, pointerEvents: 'none' },
 });

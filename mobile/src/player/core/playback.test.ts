@@ -1,0 +1,201 @@
+import { livePlayers, videoWorld } from '../../../testing/expo-video';
+import { playbackRig, progressAt, wait } from '../../../testing/expo-video-rig';
+import { aCue } from '../../../testing/replies';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+describe('preloading', () => {
+  it('stands a silent, capped player at the resume position and writes nothing', async () => {
+    const rig = playbackRig([{ progress: progressAt(40) }]);
+    rig.playback.setSpeed(1.5);
+    rig.playback.preload(rig.episodes[0]);
+    await wait(20_000);
+
+    expect(rig.playerOf(1)).toMatchObject({ positionSec: 40, starts: [], audioMixingMode: 'auto' });
+    expect(rig.playerOf(1).bufferEndSec).toBeLessThan(42.5);
+    expect(rig.playerOf(1).bufferOptions.maxBufferBytes).toBeLessThan(500_000);
+    expect(rig.written).toEqual([]);
+  });
+
+  it('shows and plays the preloaded player in the tap itself', async () => {
+    const rig = playbackRig([{ progress: progressAt(40) }]);
+    rig.playback.preload(rig.episodes[0]);
+    await wait(2000);
+    rig.open();
+
+    expect(rig.state().pages[0].slotId).not.toBeNull();
+    expect(rig.playerOf(1).wantsToPlay).toBe(true);
+    await wait(20);
+    expect(rig.playerOf(1).starts).toMatchObject([{ atSec: 40 }]);
+  });
+
+  it('readies the next episode, then the previous, each where it would start', async () => {
+    const rig = playbackRig([{ progress: progressAt(58) }, {}, { progress: progressAt(20) }]);
+    rig.open(2);
+    await wait(1000);
+    expect([rig.playerOf(1), rig.playerOf(3)?.positionSec]).toEqual([undefined, 20]);
+
+    await wait(3000);
+    expect(rig.playerOf(1)).toMatchObject({ positionSec: 0, starts: [] });
+  });
+
+  it('fetches no neighbour while the playing episode is short of data', async () => {
+    videoWorld.fetchSpeed = 0.9;
+    const rig = playbackRig();
+    rig.open(2);
+    await wait(20_000);
+    expect(livePlayers().filter(({ uri }) => uri)).toEqual([rig.playerOf(2)]);
+  });
+});
+
+describe('starting', () => {
+  it('hides a resume, and its poster, until the picture is at the position', async () => {
+    const rig = playbackRig([{ progress: progressAt(40) }]);
+    rig.open();
+    await wait(150);
+    expect(rig.state().pages).toMatchObject([{ slotId: null, fromStart: false }]);
+
+    await wait(1000);
+    expect(rig.state().pages[0].slotId).not.toBeNull();
+    expect(rig.playerOf(1).starts).toMatchObject([{ atSec: 40 }]);
+  });
+
+  it('shows a spinner only after a real wait', async () => {
+    videoWorld.readyMs = 2000;
+    const rig = playbackRig();
+    rig.open();
+    await wait(400);
+    expect(rig.state().waiting).toBe(false);
+    await wait(200);
+    expect(rig.state().waiting).toBe(true);
+    await wait(2000);
+    expect(rig.state().waiting).toBe(false);
+  });
+
+  it('stays silent and saves nothing when left in mid-load', async () => {
+    const rig = playbackRig([{ progress: progressAt(40) }]);
+    rig.open();
+    await wait(120);
+    rig.playback.close();
+    await wait(5000);
+    expect(rig.playerOf(1).starts).toEqual([]);
+    expect(rig.written).toEqual([{ kind: 'view', number: 1 }]);
+  });
+
+  it('touches no player after a release in mid-load', async () => {
+    const rig = playbackRig();
+    rig.open();
+    rig.playback.release();
+    await wait(5000);
+    expect(livePlayers()).toEqual([]);
+    expect(rig.state()).toMatchObject({ series: null, surfaces: [] });
+  });
+
+  it('ends on the right video when an overtaken load finishes last', async () => {
+    const rig = playbackRig([{}, {}, {}, {}, {}, {}, {}]);
+    const openMs = [100, 0, 0, 900, 0, 0, 50];
+    videoWorld.openMs = (uri) => openMs[rig.episodes.findIndex(({ id }) => uri.includes(id))];
+    for (const [index, episode] of rig.episodes.slice(0, 6).entries()) {
+      rig.playback.preload(episode);
+      if (index === 3) await wait(150);
+    }
+    rig.open(7);
+    await wait(4000);
+    expect(livePlayers().filter(({ playing }) => playing)).toEqual([rig.playerOf(7)]);
+  });
+});
+
+describe('moving on', () => {
+  it('advances once at the true end, and finishes after the last episode', async () => {
+    const rig = playbackRig([{ progress: progressAt(50) }, { progress: progressAt(50) }]);
+    rig.open();
+    await wait(9500);
+    expect(rig.state().episode.number).toBe(1);
+    await wait(2000);
+    expect(rig.state()).toMatchObject({ episode: { number: 2 }, finished: false, paused: false });
+    await wait(10_000);
+    expect(rig.state()).toMatchObject({ finished: true, waiting: false });
+    expect(rig.all('save').filter(({ positionSec }) => positionSec === 60)).toHaveLength(2);
+
+    rig.playback.show(rig.episodes[0].id, true);
+    await wait(1000);
+    expect(rig.playerOf(1).playing).toBe(true);
+    expect(rig.playerOf(1).positionSec).toBeLessThan(1.1);
+  });
+
+  it('waits for the list at the end of an episode that was opened from a card', async () => {
+    const rig = playbackRig([{ progress: progressAt(53) }, {}]);
+    const series = { ...rig.series, episodes: undefined };
+    rig.playback.open({ series, episode: rig.episodes[0], preview: false });
+    await wait(9000);
+    expect(rig.state().finished).toBe(false);
+    rig.playback.setEpisodes(rig.episodes);
+    expect(rig.state().episode.number).toBe(2);
+  });
+
+  it('keeps three players and their listeners over 100 episodes', async () => {
+    videoWorld.durationSec = 1;
+    const rig = playbackRig(Array.from({ length: 100 }, () => ({ durationMs: 1000 })));
+    const listeners = () =>
+      videoWorld.players.flatMap((player) =>
+        [...player.listeners.values()].map(({ size }) => size),
+      );
+    rig.open();
+    const atFirst = listeners();
+    await wait(130_000);
+    expect(rig.state()).toMatchObject({ episode: { number: 100 }, finished: true });
+    expect(rig.all('view')).toHaveLength(100);
+    expect(videoWorld.players).toHaveLength(3);
+    expect(listeners()).toEqual(atFirst);
+  });
+});
+
+describe('cues', () => {
+  const cues = [aCue({ startSec: 2.13, durationSec: 1 }), aCue({ startSec: 3.13, durationSec: 1 })];
+
+  it.each([0.75, 1, 2])('change within 30 ms of each boundary at %s×', async (speed) => {
+    const rig = playbackRig([{ cues }]);
+    const changes: number[] = [];
+    rig.playback.store.subscribe(({ cue }, before) => {
+      if (cue?.id !== before.cue?.id) changes.push(rig.playerOf(1).positionSec);
+    });
+    rig.playback.setSpeed(speed);
+    rig.open();
+    await wait(8000);
+
+    expect(changes).toHaveLength(3);
+    for (const [index, boundary] of [2.13, 3.13, 4.13].entries()) {
+      expect(Math.abs(changes[index] - boundary) / speed).toBeLessThanOrEqual(0.03);
+    }
+  });
+
+  it('follow a resume, a pause and a seek', async () => {
+    const rig = playbackRig([{ cues, progress: progressAt(2.2) }]);
+    rig.open();
+    await wait(500);
+    rig.playback.setPaused(true);
+    await wait(10_000);
+    expect(rig.state().cue.id).toBe(cues[0].id);
+
+    rig.playback.seek(3.13);
+    expect(rig.state().cue.id).toBe(cues[1].id);
+    rig.playback.seek(30);
+    await wait(1000);
+    expect(rig.state().cue).toBeNull();
+  });
+
+  it('do not come during a stall just before their start', async () => {
+    const rig = playbackRig([{ cues: [aCue({ startSec: 12 })] }]);
+    rig.open();
+    await wait(1000);
+    videoWorld.fetchSpeed = 0;
+    rig.playerOf(1).bufferEndSec = 11.9;
+    await wait(20_000);
+    expect(rig.state()).toMatchObject({ cue: null, waiting: true, paused: false });
+
+    videoWorld.fetchSpeed = 8;
+    await wait(300);
+    expect(rig.state().cue).not.toBeNull();
+  });
+});

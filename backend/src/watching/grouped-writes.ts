@@ -29,12 +29,14 @@ interface Waiting {
   reject(error: unknown): void;
 }
 
+// PostgreSQL cannot see the size of JSON as it can an array's, so it plans this once, not each time.
 const groupSql = ({ columns, steps }: GroupedStatement) => `
   with writer as (
-    select request.n, account.* from unnest($1::uuid[]) with ordinality as request(session_id, n),
+    select request.n, account.*
+    from json_array_elements_text($1::json) with ordinality as request(session_id, n),
     lateral (
       select user_id, phone = any($2::text[]) as reviews from accounts
-      where user_id = (select user_id from sessions where id = request.session_id)
+      where user_id = (select user_id from sessions where id = request.session_id::uuid)
       for key share skip locked
     ) account
   ), item as (
@@ -83,7 +85,8 @@ export function groupedWrites(
     const sent = group.flatMap(({ items }, place) =>
       items.map((item) => ({ ...item, n: place + 1 })),
     );
-    const values = [group.map(({ sessionId }) => sessionId), reviewerPhones, JSON.stringify(sent)];
+    const sessionIds = group.map(({ sessionId }) => sessionId);
+    const values = [JSON.stringify(sessionIds), reviewerPhones, JSON.stringify(sent)];
     try {
       const rows = await retryingDeadlocks(() => runStatement<{ n: number }>(statement, values));
       const stored = new Set(rows.map(({ n }) => n));

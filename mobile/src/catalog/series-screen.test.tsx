@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { api, neverAnswer, refuse } from '../../testing/api';
 import { button, openApp, pass, press } from '../../testing/app';
@@ -107,7 +107,7 @@ test('a series never opened before can be hearted offline, and is then in Favori
   await press(/^Monsoon Letters/);
   await press('Add to favorites');
   await press('Close');
-  await press(/^Favorites/);
+  fireEvent.press(screen.getByLabelText('Favorites'));
   expect(await screen.findByLabelText('Remove Monsoon Letters from favorites')).toBeVisible();
   expect(sent('saveFavorites')).toEqual([]);
 

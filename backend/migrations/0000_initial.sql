@@ -236,6 +236,7 @@ CREATE INDEX "images_owner_id_index" ON "images" USING btree ("owner_id");--> st
 CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "video_assets_owner_id_index" ON "video_assets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "video_assets_episode_id_index" ON "video_assets" USING btree ("episode_id");--> statement-breakpoint
+CREATE INDEX "daily_counts_covering" ON "daily_counts" USING btree ("subject_id","day","views","plays","cue_clicks");--> statement-breakpoint
 CREATE INDEX "event_users_user_id_index" ON "event_users" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cues_episode_id_index" ON "cues" USING btree ("episode_id");--> statement-breakpoint
 CREATE INDEX "cues_product_id_index" ON "cues" USING btree ("product_id");--> statement-breakpoint

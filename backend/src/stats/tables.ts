@@ -41,5 +41,15 @@ export const dailyCounts = pgTable(
     plays: integer().notNull().default(0),
     cueClicks: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.subjectId, table.day] })],
+  (table) => [
+    primaryKey({ columns: [table.subjectId, table.day] }),
+    // A subject's days lie on as many pages of the table, but side by side in this index.
+    index('daily_counts_covering').on(
+      table.subjectId,
+      table.day,
+      table.views,
+      table.plays,
+      table.cueClicks,
+    ),
+  ],
 );

@@ -4,8 +4,6 @@ import type { Track } from './probe';
 /** HDR's diffuse white by ITU-R BT.2408. Scaling by the peak instead leaves a picture dark. */
 const HDR_WHITE_NITS = 203;
 const HDR_PEAK_NITS = 1000;
-/** Light up to this share of white is kept as it is; only what is brighter is compressed. */
-const HIGHLIGHT_KNEE = 0.5;
 
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const WIDE_PRIMARIES = ['bt2020', 'smpte431', 'smpte432'];
@@ -44,7 +42,8 @@ export function colourFilters(track: Track, { width, height }: Size): string[] {
       tag(`color_trc=${transfer}:color_primaries=${primaries ?? 'bt2020'}`),
       `zscale=t=linear:p=bt709:npl=${HDR_WHITE_NITS}`,
       'format=gbrpf32le',
-      `tonemap=mobius:param=${HIGHLIGHT_KNEE}:peak=${HDR_PEAK_NITS / HDR_WHITE_NITS}:desat=0`,
+      // This curve keeps mid-tones where they were, and still tells a phone's bright whites apart.
+      `tonemap=reinhard:param=0.5:peak=${HDR_PEAK_NITS / HDR_WHITE_NITS}:desat=0`,
       TO_BT709,
       'format=yuv420p',
     ];

@@ -31,7 +31,8 @@ export interface EncodedVideo extends Size {
  * when it is stopped.
  */
 export async function encodeVideo(request: EncodeRequest): Promise<EncodedVideo> {
-  const { input, outputDir, segmentSec, shortSides, crf, soundKbps } = { ...RECIPE, ...request };
+  const { input, outputDir } = request;
+  const recipe = { ...RECIPE, ...request };
   const overtime = new AbortController();
   const signal = AbortSignal.any([overtime.signal, ...(request.signal ? [request.signal] : [])]);
   const allow = (seconds: number) =>
@@ -47,10 +48,10 @@ export async function encodeVideo(request: EncodeRequest): Promise<EncodedVideo>
     clearTimeout(timer);
     timer = allow(BASE_TIME_LIMIT_SEC + TIME_LIMIT_PER_VIDEO_SEC * timeline.durationSec);
 
-    const ladder = planLadder(source.size, shortSides);
-    const segmentFrames = Math.round(segmentSec * perSecond(timeline.rate));
-    const plan = { source, timeline, ladder, segmentFrames, crf };
-    await encodeSound({ source, sound, timeline, soundKbps }, options);
+    const ladder = planLadder(source.size, recipe.shortSides);
+    const segmentFrames = Math.round(recipe.segmentSec * perSecond(timeline.rate));
+    const plan = { source, timeline, ladder, segmentFrames, recipe };
+    await encodeSound({ source, sound, timeline, soundKbps: recipe.soundKbps }, options);
     await encodePicture(plan, options);
     await rm(join(outputDir, SOUND_FILE));
     await writePlaylists(outputDir, plan);

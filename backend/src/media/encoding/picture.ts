@@ -2,6 +2,7 @@ import { colourFilters } from './colour';
 import { initName, playlistName, POSTER, segmentName } from './file-names';
 import { type Rung, rungWithin } from './ladder';
 import { inputFlags } from './probe';
+import type { Recipe } from './recipe';
 import { flags, runTool, type ToolOptions } from './run-tool';
 import { SOUND_FILE } from './sound';
 import type { Source, Timeline } from './source';
@@ -10,12 +11,22 @@ import { UnusableVideo } from './unusable-video';
 const POSTER_SHORT_SIDE = 540;
 const INTERLACED = ['tt', 'bb', 'tb', 'bt'];
 
+const X264_TUNING = [
+  // A simpler motion search and a fixed pattern of frames save time at the same SSIM.
+  'me=dia',
+  'b-adapt=0',
+  // At these rates, bits moved into flat areas are missed more in the detail.
+  'aq-strength=0.7',
+  // Keeps the first segment, which a viewer waits for, near the size of the others.
+  'vbv-init=0.6',
+];
+
 export interface PicturePlan {
   source: Source;
   timeline: Timeline;
   ladder: Rung[];
   segmentFrames: number;
-  crf: number;
+  recipe: Recipe;
 }
 
 /** One decode feeds every rung, so a frame has the same time on all of them. */
@@ -47,25 +58,19 @@ function filterGraph({ source: { picture }, timeline, ladder }: PicturePlan): st
   return [...chains, poster].join(';');
 }
 
-export const x264Flags = (rung: Rung, { segmentFrames, crf }: PicturePlan): string[] =>
-  flags({
-    'c:v': 'libx264',
-    preset: 'veryfast',
-    crf,
-    maxrate: `${rung.maxKbps}k`,
-    bufsize: `${rung.maxKbps}k`,
-    // Key frames start segments and come nowhere else, so the rungs line up.
-    g: segmentFrames,
-    sc_threshold: 0,
-  });
-
-function rungOutput(rung: Rung, plan: PicturePlan): string[] {
+function rungOutput(rung: Rung, { segmentFrames, recipe }: PicturePlan): string[] {
   return [
     ...['-map', `[${rung.name}]`, '-map', '1:a'],
-    ...x264Flags(rung, plan),
     ...flags({
-      // A half-full buffer keeps the first segment, which a viewer waits for, at the usual size.
-      'x264-params': 'vbv-init=0.5',
+      'c:v': 'libx264',
+      preset: recipe.preset,
+      crf: recipe.crf,
+      maxrate: `${rung.maxKbps}k`,
+      bufsize: `${rung.maxKbps}k`,
+      // Key frames start segments and come nowhere else, so the rungs line up.
+      g: segmentFrames,
+      sc_threshold: 0,
+      'x264-params': X264_TUNING.join(':'),
       // Drops the encoder's 700-byte note about itself from the first frame.
       'bsf:v': 'filter_units=remove_types=6',
       fps_mode: 'cfr',
@@ -101,7 +106,7 @@ export async function encodePicture(plan: PicturePlan, options: ToolOptions): Pr
       ...inputFlags(plan.source.path),
       ...flags({ f: 'aac', i: SOUND_FILE, filter_complex: filterGraph(plan) }),
       ...plan.ladder.flatMap((rung) => rungOutput(rung, plan)),
-      ...flags({ map: '[poster]', 'q:v': 5, map_metadata: -1, update: 1 }),
+      ...flags({ map: '[poster]', 'q:v': 7, map_metadata: -1, update: 1 }),
       POSTER,
     ],
     options,

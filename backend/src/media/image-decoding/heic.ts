@@ -8,6 +8,8 @@ import sharp, { type Metadata, type ResizeOptions } from 'sharp';
 const TIME_LIMIT_MS = 60_000;
 /** The signature and the header chunk. */
 const PNG_HEAD_BYTES = 33;
+/** Its number among the primaries of ITU-T H.273. */
+const DISPLAY_P3 = 12;
 
 /** The decoder is WebAssembly that would hold the event loop for seconds, so it gets a thread. */
 const DECODER = `
@@ -48,13 +50,22 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
   return Buffer.concat([png.subarray(0, PNG_HEAD_BYTES), chunk, png.subarray(PNG_HEAD_BYTES)]);
 }
 
+/** A photo with no embedded profile names its colours by number, in an `nclx` box. */
+async function profileOf(bytes: Buffer, header: Metadata): Promise<Buffer | undefined> {
+  const at = bytes.indexOf('colrnclx');
+  if (header.icc || at < 0 || bytes.readUInt16BE(at + 8) !== DISPLAY_P3) return header.icc;
+  const swatch = sharp({ create: { width: 1, height: 1, channels: 3, background: 'black' } });
+  return (await sharp(await swatch.withIccProfile('p3').png().toBuffer()).metadata()).icc;
+}
+
 async function convert(bytes: Buffer, header: Metadata, fit: ResizeOptions): Promise<Buffer> {
   const { data, width, height } = await decode(bytes, header.pagePrimary ?? 0);
   const png = await sharp(data, { raw: { width, height, channels: 4 } })
     .resize(fit)
     .png({ compressionLevel: 0 })
     .toBuffer();
-  return header.icc ? withProfile(png, header.icc) : png;
+  const profile = await profileOf(bytes, header);
+  return profile ? withProfile(png, profile) : png;
 }
 
 let lastInLine: Promise<unknown> = Promise.resolve();

@@ -1,0 +1,16 @@
+import type { Lettering } from './shapes';
+
+/** One sample series: its poster, and the scene that its first episode plays. */
+export interface Story {
+  name: string;
+  /** The name as the poster sets it, a line each. */
+  title: string[];
+  lettering: Lettering;
+  /** The card that opens the scene. */
+  setting: string;
+  /** Subtitles, five seconds each. They set the video's length. */
+  dialogue: string[];
+  episodes: string[];
+  /** The picture at `t` seconds. Its lower third stays plain, for the title and the controls. */
+  scene: (t: number) => string[];
+}

@@ -1,30 +1,19 @@
-import { rm } from 'node:fs/promises';
-
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { ApiClient, newPhone, signIn } from '../testing/api-client';
-import { scratchDir } from '../testing/scratch';
 import { type ServerProcess, startServer } from '../testing/server-process';
-import { type Cluster, startCluster } from './platform/cluster/cluster';
-import { createLog } from './platform/log';
+import { sharedDatabase } from '../testing/shared-database';
 
-const scratch = scratchDir();
-let cluster: Cluster;
+const { DATABASE_URL } = await sharedDatabase();
 let servers: ServerProcess[] = [];
 
 // Both start at once on an empty database, so they race to migrate it and to make the secrets.
 beforeAll(async () => {
-  cluster = await startCluster(scratch, createLog('silent'));
-  const DATABASE_URL = `postgresql://microdrama@/postgres?host=${cluster.connection.host}`;
   const start = (REVIEWER_PHONES: string) =>
     startServer({ args: ['serve', '--no-worker'], env: { DATABASE_URL, REVIEWER_PHONES } });
   servers = await Promise.all([start('9876543210'), start('')]);
 });
-afterAll(async () => {
-  await Promise.all(servers.map((server) => server.close()));
-  await cluster.stop();
-  await rm(scratch, { recursive: true });
-});
+afterAll(() => Promise.all(servers.map((server) => server.close())));
 
 test.each([
   ['logOut', 'unauthorized'],

@@ -1,4 +1,3 @@
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -7,14 +6,10 @@ import { signIn } from '../../testing/api-client';
 import { halfUpload } from '../../testing/full-account';
 import { withDeletionHeld } from '../../testing/held-deletion';
 import { addProduct } from '../../testing/publishing';
-import { scratchDir } from '../../testing/scratch';
 import { runCli, type ServerProcess, startServer } from '../../testing/server-process';
 import { filesIn, mediaFolderOf, tablesHolding } from '../../testing/traces';
+import { sharedDatabase } from '../../testing/shared-database';
 import { until } from '../../testing/until';
-import { type Cluster, startCluster } from '../platform/cluster/cluster';
-import type { Database } from '../platform/database/database';
-import { openPostgres } from '../platform/database/postgres';
-import { createLog } from '../platform/log';
 
 // A real worker, whose storage dies with it after removing only the images.
 const DIES_IN_MID_PURGE = `
@@ -30,24 +25,14 @@ const DIES_IN_MID_PURGE = `
     }),
   });`;
 
-const scratch = scratchDir();
-let cluster: Cluster;
-let database: Database;
+const { scratch, DATABASE_URL, open } = await sharedDatabase();
+const database = await open();
 let server: ServerProcess;
 
 beforeAll(async () => {
-  const log = createLog('silent');
-  cluster = await startCluster(scratch, log);
-  database = await openPostgres(cluster.connection, 'backend/migrations', log);
-  const DATABASE_URL = `postgresql://microdrama@/postgres?host=${cluster.connection.host}`;
   server = await startServer({ args: ['serve', '--no-worker'], env: { DATABASE_URL } });
 });
-afterAll(async () => {
-  await server.close();
-  await database.close();
-  await cluster.stop();
-  await rm(scratch, { recursive: true });
-});
+afterAll(() => server.close());
 
 async function creatorWithFiles() {
   const user = await signIn(server);

@@ -124,9 +124,10 @@ test('every old token, expired or not, hears of the deletion, and deleting again
     user.accessToken = await age(user.accessToken);
     for (const name of guarded) {
       const params = { id: randomUUID(), genre: 'Drama' };
-      const body = routes[name].body && { items: [] };
-      const { code } = await otherDevice.refusal(name, { params, body });
-      expect([name, code]).toEqual([name, 'account_deleted']);
+      for (const body of routes[name].body ? [{ items: [] }, { items: 5 }] : [undefined]) {
+        const { code } = await otherDevice.refusal(name, { params, body });
+        expect([name, code]).toEqual([name, 'account_deleted']);
+      }
     }
     const body = { refreshToken: await age(otherDevice.refreshToken) };
     expect((await user.refusal('refreshTokens', { body })).code).toBe('account_deleted');

@@ -18,8 +18,8 @@ export interface Caller {
 /** Each of these refuses with `unauthorized` or `account_deleted`. */
 export interface Authenticator {
   /** The caller of a request, checked against the database. */
-  authenticate(request: Pick<FastifyRequest, 'headers'>): Promise<Caller>;
+  authenticate: (request: Pick<FastifyRequest, 'headers'>) => Promise<Caller>;
   /** The claims of a request's unexpired token, without asking the database. */
-  readClaims(request: Pick<FastifyRequest, 'headers'>): Promise<Claims>;
-  confirm(claims: Claims): Promise<Caller>;
+  readClaims: (request: Pick<FastifyRequest, 'headers'>) => Promise<Claims>;
+  confirm: (claims: Claims) => Promise<Caller>;
 }

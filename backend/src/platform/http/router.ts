@@ -49,16 +49,23 @@ function readParams({ id, genre }: { id?: string; genre?: string }) {
   return { genre };
 }
 
+const readInput = (spec: RouteSpec, { params, query, body }: FastifyRequest) => ({
+  params: readParams(params as Record<string, string>),
+  query: spec.query && (parse(spec.query, { ...(query as object) }) as unknown),
+  body: spec.body && (parse(spec.body, body ?? {}) as unknown),
+});
+
 /** Implements the contract's routes by name: access, parsing and status come from its table. */
 export function router(app: FastifyInstance, { auth, settings }: Services) {
   function add<Name extends RouteName, Who>(
     name: Name,
     identify: (request: FastifyRequest) => Promise<Who>,
     handler: Handler<Name, Who>,
+    beforeRefusingInput?: (caller: Who) => Promise<unknown>,
   ): void {
     const spec: RouteSpec = routes[name];
     const callers = new WeakMap<FastifyRequest, Who>();
-    app.route<{ Params: { id?: string; genre?: string } }>({
+    app.route({
       method: spec.method,
       url: spec.path,
       // Before the body is read, so that nobody unknown can make the server take one in.
@@ -66,15 +73,19 @@ export function router(app: FastifyInstance, { auth, settings }: Services) {
         callers.set(request, await identify(request));
       },
       async handler(request, reply) {
-        const result = await handler({
-          caller: callers.get(request),
-          params: readParams(request.params),
-          query: spec.query && (parse(spec.query, { ...(request.query as object) }) as unknown),
-          body: spec.body && (parse(spec.body, request.body ?? {}) as unknown),
-          origin: publicOrigin(settings, request),
-          request,
-          reply,
-        } as Call<Name, Who>);
+        const caller = callers.get(request) as Who;
+        let input;
+        try {
+          input = readInput(spec, request);
+        } catch (refusal) {
+          await beforeRefusingInput?.(caller);
+          throw refusal;
+        }
+        const origin = publicOrigin(settings, request);
+        const result = await handler({ ...input, caller, origin, request, reply } as Call<
+          Name,
+          Who
+        >);
         reply.code(spec.reply ? (spec.creates ? 201 : 200) : 204);
         reply.header('cache-control', 'no-store');
         return spec.reply ? result : reply.send();
@@ -94,7 +105,8 @@ export function router(app: FastifyInstance, { auth, settings }: Services) {
 
   /** For a hot route whose own statement checks that the caller's session still exists. */
   route.withClaims = <Name extends RouteName>(name: Name, handler: Handler<Name, Claims>): void => {
-    add(name, (request) => auth.readClaims(request), handler);
+    // An ended sign-in hears of that before it hears of a bad body, as on any other route.
+    add(name, auth.readClaims, handler, auth.confirm);
   };
 
   /** For a route that decides for itself who may call it. */

@@ -41,10 +41,14 @@ export async function fitPhoto(
   const fitted = await context.crop(centreCrop(upright, size)).resize(size).renderAsync();
   // JPEG would turn transparency black.
   const format = /png|webp/.test(mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
-  const { base64 = '' } = await fitted.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
+  const saved = await fitted.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
   for (const native of [context, upright, fitted]) native.release();
+  // A browser holds each copy until it is revoked. On a phone this does nothing.
+  for (const copy of [{ uri }, upright, fitted, saved]) {
+    if ('uri' in copy) URL.revokeObjectURL(String(copy.uri));
+  }
   return {
-    bytes: Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
+    bytes: Uint8Array.from(atob(saved.base64 ?? ''), (character) => character.charCodeAt(0)),
     contentType: `image/${format}`,
   };
 }

@@ -10,6 +10,7 @@ import { ErrorText } from '@/components/error-text';
 import { failureMessage } from '@/components/failure';
 import { PageFrame } from '@/components/page-frame';
 import { TextField } from '@/components/text-field';
+import { useBrowserBack } from '@/components/use-browser-back';
 import { useOnline } from '@/components/use-online';
 import { t } from '@/i18n';
 
@@ -32,6 +33,7 @@ export function DeletionForm() {
   const working = deletion.isPending;
   const confirmed = withoutInvisibles(typed).trim() === t('account.deletion.word');
 
+  useBrowserBack(working);
   usePreventRemove(working, () => undefined);
 
   return (

@@ -61,9 +61,9 @@ export function SubmissionList({ series }: { series: SeriesDetail }) {
       ListHeaderComponent={
         <View style={styles.header}>
           <View style={styles.face}>
-            <Artwork uri={series.thumbnailUrl} name={series.name} width={120} />
+            <Artwork uri={series.thumbnailUrl} name={series.name} width={96} />
             <View style={styles.names}>
-              <AppText variant="section">{series.name}</AppText>
+              <AppText variant="heading">{series.name}</AppText>
               <AppText variant="caption" tone="secondary">
                 {seriesFacts(series)}
               </AppText>

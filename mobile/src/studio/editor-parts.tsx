@@ -1,3 +1,4 @@
+import type { FetchStatus } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +9,12 @@ import { sizes, space } from '@/theme';
 
 interface MissingProps {
   title: string;
-  query: QueryStatus & { data: unknown; isFetching: boolean };
+  query: QueryStatus & { fetchStatus: FetchStatus };
 }
 
 /** An editor's page while what it edits is loading, out of reach or gone. */
 export function EditorFallback({ title, query }: MissingProps) {
-  const settled = query.data !== undefined && !query.isFetching;
+  const settled = query.fetchStatus === 'idle' && !query.error;
   return (
     <PageFrame title={title}>
       {settled ? <GoneNotice /> : <QueryFallback query={query} />}

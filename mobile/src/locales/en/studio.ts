@@ -85,6 +85,7 @@ export const studio = {
     processing: 'Processing',
     ready: 'Ready',
     failed: 'Upload failed',
+    replacementFailed: 'Ready, but the new video failed',
     interrupted: 'The connection was lost. Retry continues from where it stopped',
     fileGone: 'The upload was interrupted. Choose %{fileName} again to continue',
     expired: 'The upload expired, or a newer one replaced it. Retry sends it from the start',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { request } from '@/api/client';
 import { Button } from '@/components/button';
@@ -18,10 +18,15 @@ import { exactTime } from './cue-times';
 import { ProductField } from './product-field';
 import { type CueSubject, showSavedCue, useCueForm } from './use-cue-form';
 
+const PREVIEW_SHARE = 0.3;
+const TIME_WIDTH = 132;
+
 function CueEditor(subject: CueSubject) {
   const { status, episode, cue } = subject;
   const { form, leave, window, others, clashes, startError, productError } = useCueForm(subject);
   const lengthSec = episode.durationMs / 1000;
+  const { height, fontScale } = useWindowDimensions();
+  const timeField = { flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * fontScale };
   const recheck = { shouldValidate: true };
 
   return (
@@ -54,7 +59,7 @@ function CueEditor(subject: CueSubject) {
       <EpisodePreview
         episode={episode}
         positionSec={Math.min(window.startSec, lengthSec)}
-        style={styles.preview}
+        style={{ height: height * PREVIEW_SHARE }}
       />
       <CueScrubber
         lengthSec={lengthSec}
@@ -64,7 +69,7 @@ function CueEditor(subject: CueSubject) {
         onScrub={(seconds) => form.setValue('startSec', exactTime(seconds), recheck)}
       />
       <View style={styles.times}>
-        <View style={styles.time}>
+        <View style={timeField}>
           <FormField
             control={form.control}
             name="startSec"
@@ -76,7 +81,7 @@ function CueEditor(subject: CueSubject) {
             autoCorrect={false}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeField}>
           <FormField
             control={form.control}
             name="durationSec"
@@ -112,7 +117,5 @@ export function CueEditorScreen({ seriesId, episodeId, id }: Props) {
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 260 },
-  times: { flexDirection: 'row', gap: space.md },
-  time: { flex: 1 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

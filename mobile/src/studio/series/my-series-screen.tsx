@@ -1,5 +1,6 @@
 import type { Series } from '@microdrama/contract';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { Artwork } from '@/components/artwork';
 import { Button } from '@/components/button';
@@ -10,6 +11,7 @@ import { PageFrame } from '@/components/page-frame';
 import { PagedList } from '@/components/paged-list';
 import { useRefetchOnReturn } from '@/components/use-refetch-on-return';
 import { t } from '@/i18n';
+import { space } from '@/theme';
 
 import { useOwnSeriesList } from '../queries';
 import { StatusBadge } from './status-badge';
@@ -29,7 +31,9 @@ function SeriesRow({ series }: { series: Series }) {
       leading={<Artwork uri={thumbnailUrl} name={name} width={48} />}
       onPress={() => router.push({ pathname: '/studio/series', params: { id } })}
     >
-      <StatusBadge status={status} />
+      <View style={styles.badge}>
+        <StatusBadge status={status} />
+      </View>
     </ListRow>
   );
 }
@@ -70,3 +74,7 @@ export function MySeriesScreen() {
     </PageFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: space.xs },
+});

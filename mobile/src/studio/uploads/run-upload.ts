@@ -5,7 +5,7 @@ import { failureCode, isTransient } from '@/api/failure';
 
 import { showSavedEpisode } from '../queries';
 import { transfer } from './transfer';
-import { changeJob, dropUploads, type UploadJob, useSending } from './upload-jobs';
+import { changeJob, dropUploads, type UploadJob } from './upload-jobs';
 import { isHeld } from './video-files';
 
 /** The waits between attempts that get nowhere. After the last, the creator is offered Retry. */
@@ -49,7 +49,7 @@ async function giveUp(job: UploadJob, error: unknown): Promise<void> {
 /** Sends a job's video until it has arrived, has failed or is stopped. Never rejects. */
 export async function runUpload(job: UploadJob, signal: AbortSignal): Promise<void> {
   const { video } = job;
-  let { uploadUrl } = job;
+  let { uploadUrl, accepted } = job;
   let waits = [...RETRY_WAITS_MS];
 
   while (!signal.aborted) {
@@ -59,9 +59,9 @@ export async function runUpload(job: UploadJob, signal: AbortSignal): Promise<vo
         uploadUrl,
         video,
         signal,
-        onSent: (sent) => useSending.setState({ sent }),
-        onAccepted(accepted) {
-          waits = [...RETRY_WAITS_MS];
+        onAccepted(offset) {
+          if (offset > accepted) waits = [...RETRY_WAITS_MS];
+          accepted = offset;
           void changeJob(video.key, { accepted });
         },
       });

@@ -5,6 +5,7 @@ import { accessToken, renewAccessToken } from '@/api/client';
 import { type FailureCode, RequestFailure } from '@/api/failure';
 
 import type { PickedVideo } from './picked-video';
+import { showSent } from './upload-jobs';
 import { CHUNK_BYTES, readChunk } from './video-files';
 
 // Android's requests never time out, and tus does not hear of it when iOS's do.
@@ -14,7 +15,7 @@ interface Transfer {
   uploadUrl: string;
   video: PickedVideo;
   signal: AbortSignal;
-  onSent: (bytes: number) => void;
+  /** Gets the server's offset before each chunk. It counts what a dropped chunk delivered. */
   onAccepted: (bytes: number) => void;
 }
 
@@ -35,9 +36,10 @@ function failureOf({ originalResponse, causingError }: Partial<DetailedError>): 
   return new RequestFailure(originalResponse ? refusalOf(originalResponse) : 'offline');
 }
 
-const chunksOf = ({ key, size }: PickedVideo) => ({
+const chunksOf = ({ key, size }: PickedVideo, onAccepted: Transfer['onAccepted']) => ({
   size,
   async slice(start: number, end: number) {
+    onAccepted(start);
     // With `done`, tus would look for a Blob's `size`, which bytes lack. It stops by the offset.
     return { value: readChunk(key, start, end), done: false };
   },
@@ -45,7 +47,7 @@ const chunksOf = ({ key, size }: PickedVideo) => ({
 });
 
 /** One attempt to send the rest of a video, from the byte that the server names. */
-export function transfer({ uploadUrl, video, signal, onSent, onAccepted }: Transfer) {
+export function transfer({ uploadUrl, video, signal, onAccepted }: Transfer) {
   return new Promise<void>((resolve, reject) => {
     let token = '';
     let ended = false;
@@ -70,7 +72,7 @@ export function transfer({ uploadUrl, video, signal, onSent, onAccepted }: Trans
       uploadUrl,
       chunkSize: CHUNK_BYTES,
       // Its own reader would load the whole file into memory.
-      fileReader: { openFile: async () => chunksOf(video) },
+      fileReader: { openFile: async () => chunksOf(video, onAccepted) },
       storeFingerprintForResuming: false,
       retryDelays: null,
       onBeforeRequest(request) {
@@ -84,9 +86,8 @@ export function transfer({ uploadUrl, video, signal, onSent, onAccepted }: Trans
       },
       onProgress(sent) {
         expectProgress();
-        if (!ended) onSent(sent);
+        if (!ended) showSent(uploadUrl, sent);
       },
-      onChunkComplete: (_chunkSize, accepted) => onAccepted(accepted),
       onSuccess: () => end(),
       onError: (error) => end(failureOf(error)),
     });

@@ -22,8 +22,17 @@ export interface UploadJob {
 /** The unfinished uploads, oldest first: at most one for an episode. */
 export const uploadJobs = createUserStore<{ jobs: UploadJob[] }>('uploads', 1, { jobs: [] });
 
-/** The one upload that is being sent. It changes too often to be stored. */
-export const useSending = create<{ key?: string; sent?: number }>(() => ({}));
+interface Sending {
+  /** The one video that is being sent. */
+  key?: string;
+  /** Bytes sent to each upload URL. It changes too often to be stored. */
+  sent: Record<string, number>;
+}
+
+export const useSending = create<Sending>(() => ({ sent: {} }));
+
+export const showSent = (uploadUrl: string, bytes: number) =>
+  useSending.setState(({ sent }) => ({ sent: { ...sent, [uploadUrl]: bytes } }));
 
 export const useUploadJob = (episodeId: string | undefined) =>
   uploadJobs.useStore(({ jobs }) => jobs.find((job) => job.episodeId === episodeId));
@@ -60,5 +69,8 @@ export function releaseUnlessQueued(key: string): void {
 
 registerUserData({
   hasUnsent: () => uploadJobs.get().jobs.length > 0,
-  wipe: () => heldKeys().forEach(releaseVideo),
+  wipe() {
+    useSending.setState({ sent: {} });
+    heldKeys().forEach(releaseVideo);
+  },
 });

@@ -13,7 +13,7 @@ export function startUploads(): () => void {
     if (job?.video.key === useSending.getState().key) return;
     running?.abort();
     running = new AbortController();
-    useSending.setState({ key: job?.video.key, sent: job?.accepted });
+    useSending.setState({ key: job?.video.key });
     if (job) void runUpload(job, running.signal);
   }
   const follow = () =>

@@ -15,6 +15,8 @@ export interface VideoStatus {
   problem?: string;
 }
 
+type Doing = 'waiting' | 'sending' | 'paused';
+
 function jobProblem({ failure, video }: UploadJob): string | undefined {
   if (failure === 'file_gone') return t('studio.upload.fileGone', { fileName: video.fileName });
   if (failure === 'not_found') return t('studio.upload.expired');
@@ -28,20 +30,20 @@ const failed = (problem: string): VideoStatus => ({
   problem,
 });
 
-function jobStatus(job: UploadJob, sent: number | undefined, online: boolean): VideoStatus {
+function jobStatus(job: UploadJob, sent: number | undefined, doing: Doing): VideoStatus {
   const share = (sent ?? job.accepted) / Math.max(job.video.size, 1);
   const problem = jobProblem(job);
   if (problem) return { ...failed(problem), share };
-  const doing = sent === undefined ? 'waiting' : 'sending';
   const percent = Math.floor(share * 100);
-  const text = t(`studio.upload.${online ? doing : 'paused'}`, { percent });
+  const text = t(`studio.upload.${doing}`, { percent });
   return { text, tone: 'action', share };
 }
 
 function serverStatus(episode: Episode): VideoStatus {
   const { uploadState, failureCode } = episode.replacement ?? episode;
   if (uploadState === 'failed') {
-    return failed(t(`studio.videoFailures.${failureCode ?? 'processing_failed'}`));
+    const status = failed(t(`studio.videoFailures.${failureCode ?? 'processing_failed'}`));
+    return episode.replacement ? { ...status, text: t('studio.upload.replacementFailed') } : status;
   }
   if (uploadState === 'processing') return { text: t('studio.upload.processing'), tone: 'action' };
   return episode.uploadState === 'ready'
@@ -52,7 +54,8 @@ function serverStatus(episode: Episode): VideoStatus {
 /** How an episode's newest video stands: on this device while it is sent, then on the server. */
 export function useVideoStatus(episode: Episode): VideoStatus {
   const job = useUploadJob(episode.id);
-  const sent = useSending((sending) => (sending.key === job?.video.key ? sending.sent : undefined));
+  const sent = useSending((sending) => sending.sent[job?.uploadUrl ?? '']);
+  const doing = useSending(({ key }) => (key && key === job?.video.key ? 'sending' : 'waiting'));
   const online = useOnline();
-  return job ? jobStatus(job, sent, online) : serverStatus(episode);
+  return job ? jobStatus(job, sent, online ? doing : 'paused') : serverStatus(episode);
 }

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { draftSeries } from '../backend/testing/publishing';
+import { shownText } from './support/browsing';
+import { expect, test } from './support/fixtures';
+import { layoutFaults } from './support/layout-audit';
+import { button } from './support/sign-in';
+import { creatorOn, field, openFromProfile, openReviewQueue } from './support/studio';
+
+const LONG = 'बारिश की आख़िरी चिट्ठी and The Billionaire’s Forgotten Bride';
+const product = { title: LONG, linkUrl: `https://shop.example.com/p/${'a1b2c3d4'.repeat(12)}` };
+
+async function audit(page: Page, name: string) {
+  for (const viewport of [
+    { width: 320, height: 568 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(viewport);
+    await expect.poll(() => layoutFaults(page), { message: name }).toEqual([]);
+    await page.screenshot({ path: test.info().outputPath(`${viewport.width}-${name}.png`) });
+  }
+}
+
+test('creator and review screens fit small phones, with labelled, thumb-sized controls', async ({
+  page,
+  server,
+  newPhonePage,
+}) => {
+  const creator = await creatorOn(page, server);
+  const cues = [{ startSec: 1, durationSec: 2, product }];
+  const series = await draftSeries(creator, {
+    name: LONG,
+    episodes: [{ title: LONG, seconds: 6, cues }],
+  });
+  await creator.call('submitSeries', { params: { id: series.id } });
+  const named = (on: Page) => button(on, new RegExp(LONG)).last();
+  const back = () => button(page, 'Back').tap();
+
+  await openFromProfile(page, 'Creator Dashboard');
+  await expect(page.getByLabel('Views: 0', { exact: true })).toBeVisible();
+  await audit(page, 'dashboard');
+  await back();
+  await button(page, 'My Series').tap();
+  await expect(named(page)).toBeVisible();
+  await audit(page, 'my-series');
+  await named(page).tap();
+  await expect(field(page, 'Name')).toBeVisible();
+  await audit(page, 'series');
+  await named(page).tap();
+  await expect(button(page, 'Replace video')).toBeVisible();
+  await audit(page, 'episode');
+  await button(page, 'Add cue').tap();
+  await field(page, 'Start time').fill('2');
+  await audit(page, 'cue');
+  await button(page, 'Choose product').tap();
+  await expect(named(page)).toBeInViewport({ ratio: 1 });
+  await audit(page, 'cue-products');
+  await button(page, 'Close').tap();
+  await back();
+  await button(page, 'Discard').tap();
+  await back();
+  await button(page, 'Products').tap();
+  await audit(page, 'products');
+  await named(page).tap();
+  await expect(field(page, 'Store link')).toBeVisible();
+  await audit(page, 'product');
+
+  const reviewer = await newPhonePage();
+  await openReviewQueue(reviewer, server);
+  await expect(named(reviewer)).toBeVisible();
+  await audit(reviewer, 'queue');
+  await named(reviewer).tap();
+  await expect(shownText(reviewer, product.linkUrl)).toBeVisible();
+  await audit(reviewer, 'review');
+  await button(reviewer, 'Reject').tap();
+  await expect(button(reviewer, 'Reject with note')).toBeInViewport({ ratio: 1 });
+  await audit(reviewer, 'reject');
+  await button(reviewer, 'Close').tap();
+  await button(reviewer, 'Back').tap();
+  await button(reviewer, 'New announcement').tap();
+  await audit(reviewer, 'announcement');
+});

@@ -1,0 +1,151 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { api, refuse } from '../../../testing/api';
+import { openApp, pass, press, type } from '../../../testing/app';
+import { phone, setOnline } from '../../../testing/phone';
+import { aCue, anEpisode } from '../../../testing/replies';
+import { heldSeries } from '../../../testing/studio';
+import {
+  connectUploads,
+  failNextChunk,
+  putVideoInGallery,
+  received,
+  tus,
+} from '../../../testing/uploads';
+import { heldKeys } from '../uploads/video-files';
+
+beforeEach(connectUploads);
+
+async function openEditor(row, fields) {
+  const series = heldSeries(fields);
+  api.on('createEpisode', ({ body }) => {
+    series.episodes.push(anEpisode({ ...body, seriesId: series.id, uploadState: 'uploading' }));
+    return series.episodes.at(-1);
+  });
+  await openApp(`/studio/series?id=${series.id}`);
+  await press(row);
+  return series;
+}
+
+const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+test('a new episode uploads while its creator moves on, pauses offline and turns ready', async () => {
+  const series = await openEditor('Add episode');
+  expect(screen.getByLabelText('Episode number')).toHaveDisplayValue('2');
+  await type('Title', 'The letter');
+  const bytes = putVideoInGallery();
+  await press('Choose video');
+  failNextChunk('hang');
+  await press('Save and upload');
+  await shown('Uploading 50%');
+  expect(screen.getByRole('progressbar', { name: 'Upload progress' })).toHaveAccessibilityValue({
+    now: 50,
+  });
+
+  await press('Back');
+  act(() => setOnline(false));
+  await shown(/^Paused at 50%/);
+  series.episodes[1].uploadState = 'processing';
+  act(() => setOnline(true));
+  await shown('Processing');
+  expect(received()).toEqual(bytes);
+
+  series.episodes[1].uploadState = 'ready';
+  await pass(2100);
+  expect(await screen.findByRole('button', { name: '2. The letter, Ready' })).toBeOnTheScreen();
+});
+
+test('a taken number is refused beside its field, and the picked video is kept until discarded', async () => {
+  await openEditor('Add episode');
+  api.on('createEpisode', refuse('episode_number_taken', { field: 'number' }));
+  await type('Title', 'Again');
+  await type('Episode number', '१');
+  putVideoInGallery();
+  await press('Choose video');
+  await press('Save and upload');
+  await shown('Another episode has this number');
+  expect(api.calls('createEpisode')[0].body).toEqual({ title: 'Again', number: 1 });
+  expect(heldKeys()).toHaveLength(1);
+
+  await press('Back');
+  await press('Discard');
+  expect(heldKeys()).toEqual([]);
+});
+
+test('a video that is too long, and a closed gallery, are explained', async () => {
+  await openEditor('Add episode');
+  putVideoInGallery({ duration: 16 * 60_000 });
+  await press('Choose video');
+  await shown('Videos can be at most 15 minutes long');
+
+  phone.picked = Object.assign(new Error('Denied'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await press('Choose video');
+  expect(await screen.findByRole('button', { name: /Settings/ })).toBeOnTheScreen();
+});
+
+test('a video that failed gives its reason, and Retry takes another file', async () => {
+  const episodes = [{ uploadState: 'failed', failureCode: 'no_video' }];
+  await openEditor(/Upload failed$/, { episodes });
+  await shown('The file has no video. Choose a file with a picture');
+  const bytes = putVideoInGallery();
+  await press('Retry');
+  await pass(100);
+  expect(received()).toEqual(bytes);
+});
+
+test('an upload that keeps failing offers Retry, which needs no new pick', async () => {
+  await openEditor(/No video yet$/, { episodes: [{ uploadState: 'uploading' }] });
+  tus.fault = () => 'drop';
+  const bytes = putVideoInGallery();
+  await press('Choose video');
+  await pass(10_000);
+  await shown(/^The connection was lost/);
+  tus.fault = () => undefined;
+  phone.picked = null;
+  await press('Retry');
+  await pass(100);
+  expect(received()).toEqual(bytes);
+});
+
+test('a replacement warns of the cues that it ends too early for, and of leaving the catalog', async () => {
+  const cues = [25, 30, 40].map((startSec) => aCue({ startSec }));
+  await openEditor(/Ready$/, { status: 'approved', episodes: [{ cues }] });
+  putVideoInGallery({ duration: 30_000 });
+  await press('Replace video');
+  await shown(/2 cues end after the new video does[^]*out of the catalog/);
+  await press('Cancel');
+  expect([api.calls('startUpload'), heldKeys()]).toEqual([[], []]);
+
+  const bytes = putVideoInGallery({ duration: 50_000 });
+  await press('Replace video');
+  await shown(/Cues that no longer fit are removed/);
+  await press('Replace');
+  await pass(100);
+  expect(received()).toEqual(bytes);
+});
+
+test('deleting an episode in review warns, and takes it off the list', async () => {
+  const series = await openEditor(/Ready$/, { status: 'submitted' });
+  api.on('deleteEpisode', () => void (series.episodes = []));
+  await press('Delete episode');
+  await shown(/takes the series out of review/);
+  await press('Delete');
+  await shown('No episodes yet. Add the first one.');
+});
+
+test('a replacement that failed gives its reason, and the episode stays ready', async () => {
+  const replacement = { uploadState: 'failed', failureCode: 'damaged', failureReason: null };
+  await openEditor(/Ready, but the new video failed$/, { episodes: [{ replacement }] });
+  await shown(/^The file is damaged/);
+  await shown('Add cue');
+});
+
+test('a link that names no series, or an episode that is gone, says so', async () => {
+  await openApp('/studio/episode');
+  await shown('No longer available');
+  act(() => router.replace(`/studio/episode?seriesId=${heldSeries().id}&id=${anEpisode().id}`));
+  await pass(100);
+  await shown('No longer available');
+  expect(api.calls('getSeries')).toHaveLength(1);
+});

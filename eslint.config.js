@@ -1,6 +1,5 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
@@ -58,6 +57,9 @@ const rawColour = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Name the colour in src/theme.ts.',
 };
+
+// ESLint refuses a second copy of a plugin, so the rest of the code uses Expo's.
+const importPlugin = expo.find((config) => config.plugins?.import).plugins.import;
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'mobile/{ios,android}', '**/expo-env.d.ts']),

@@ -18,6 +18,7 @@ export default defineConfig({
       project('contract', ['contract/src/**/*.test.ts'], 'stand-in'),
       project('postgres', ['backend/src/**/*.test.ts'], 'postgres', ['**/*.s3.test.ts']),
       project('stand-in', ['backend/src/**/*.api.test.ts'], 'stand-in'),
+      project('simulation', ['e2e/**/*.test.ts'], 'postgres'),
       project('s3', ['backend/src/**/*.s3.test.ts'], 'postgres'),
     ],
   },

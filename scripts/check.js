@@ -22,7 +22,7 @@ const checks = {
     npx('eslint . --max-warnings 0');
   },
   backend: () => {
-    npx('vitest run --project contract --project postgres --project stand-in');
+    npx('vitest run --project !s3');
   },
   app: () => {
     npx('jest', mobile);

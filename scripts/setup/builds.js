@@ -21,6 +21,7 @@ const WEB_INPUTS = [
   'mobile/app.config.ts',
   'mobile/assets',
   'mobile/babel.config.js',
+  'mobile/public',
   'mobile/src',
 ];
 

@@ -6,5 +6,6 @@ export function parsePhone(typed: string): string | null {
   return national ? `+91${national}` : null;
 }
 
-/** `+919876543210` as `+91 98765 43210`. */
-export const formatPhone = (e164: string): string => `+91 ${e164.slice(3, 8)} ${e164.slice(8)}`;
+/** `+919876543210` as `+91 98765 43210`, with spaces that do not break across lines. */
+export const formatPhone = (e164: string): string =>
+  ['+91', e164.slice(3, 8), e164.slice(8)].join('\u00a0');

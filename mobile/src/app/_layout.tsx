@@ -10,6 +10,8 @@ import { useSession } from '@/api/session';
 import { ConfirmHost } from '@/components/confirm';
 import { risingScreen, stackOptions } from '@/components/navigation';
 import { ToastHost } from '@/components/toast';
+// Loaded now, so that it hears a browser's Back before the router does.
+import '@/components/use-browser-back';
 import { usePush } from '@/inbox/use-push';
 import { PlayerHost } from '@/player/player-host';
 import { watchScreenOptions } from '@/player/watch-screen-options';

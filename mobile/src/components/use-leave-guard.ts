@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 
 import { confirm } from './confirm';
 import { goBack } from './navigation';
+import { useBrowserBack } from './use-browser-back';
 
 /**
  * Asks before a screen with unsaved changes is left by any means. Returns a function that leaves
@@ -15,6 +16,7 @@ export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   const released = useRef(false);
 
+  useBrowserBack(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) {
       released.current = false;

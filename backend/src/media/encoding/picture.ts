@@ -34,9 +34,10 @@ function filterGraph({ source: { picture }, timeline, ladder }: PicturePlan): st
   const cleaning = [
     `setpts=PTS-(${timeline.origin})/TB`,
     ...(INTERLACED.includes(picture.field_order ?? '') ? ['bwdif=mode=send_frame'] : []),
-    `fps=${timeline.rate.join('/')}:start_time=0:eof_action=pass`,
+    `fps=${timeline.rate.join('/')}:eof_action=pass`,
     `tpad=stop_mode=clone:stop=${timeline.frames}`,
-    `trim=end_frame=${timeline.frames}`,
+    // By time, not by count: ffmpeg starts its filters afresh if the picture changes size.
+    `trim=end_pts=${timeline.frames}`,
   ];
   const posterRung = rungWithin(ladder, POSTER_SHORT_SIDE);
   const chains = ladder.map((rung, index) => {
@@ -73,6 +74,7 @@ function rungOutput(rung: Rung, { segmentFrames, recipe }: PicturePlan): string[
       'x264-params': X264_TUNING.join(':'),
       // Drops the encoder's 700-byte note about itself from the first frame.
       'bsf:v': 'filter_units=remove_types=6',
+      // Also repeats a late first frame back to time 0.
       fps_mode: 'cfr',
       color_range: 'tv',
       colorspace: 'bt709',
@@ -106,7 +108,7 @@ export async function encodePicture(plan: PicturePlan, options: ToolOptions): Pr
       ...inputFlags(plan.source.path),
       ...flags({ f: 'aac', i: SOUND_FILE, filter_complex: filterGraph(plan) }),
       ...plan.ladder.flatMap((rung) => rungOutput(rung, plan)),
-      ...flags({ map: '[poster]', 'q:v': 7, map_metadata: -1, update: 1 }),
+      ...flags({ map: '[poster]', 'frames:v': 1, 'q:v': 7, map_metadata: -1, update: 1 }),
       POSTER,
     ],
     options,

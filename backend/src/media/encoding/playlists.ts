@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { open, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { initName, MASTER_PLAYLIST, playlistName, segmentName } from './file-names';
@@ -17,13 +17,19 @@ interface Segment {
 }
 
 /** ffmpeg's HLS writer ignores a failed write, so a file counts only if its boxes fill it. */
-async function readWhole(path: string, lastBox: 'moov' | 'mdat'): Promise<Buffer> {
-  const bytes = await readFile(path);
-  for (let at = 0; at + 8 <= bytes.length; at += Math.max(8, bytes.readUInt32BE(at))) {
-    const isLast = at + bytes.readUInt32BE(at) === bytes.length;
-    if (isLast && bytes.toString('latin1', at + 4, at + 8) === lastBox) return bytes;
+async function wholeSize(path: string, lastBox: 'moov' | 'mdat'): Promise<number> {
+  const file = await open(path);
+  try {
+    const { size } = await file.stat();
+    const head = Buffer.alloc(8);
+    for (let at = 0; at + 8 <= size; at += Math.max(8, head.readUInt32BE())) {
+      await file.read(head, 0, 8, at);
+      if (head.toString('latin1', 4) === lastBox && at + head.readUInt32BE() === size) return size;
+    }
+    throw diskFull(`${path} was cut short`);
+  } finally {
+    await file.close();
   }
-  throw diskFull(`${path} was cut short`);
 }
 
 function bitRate(segments: Segment[]): number {
@@ -48,9 +54,9 @@ async function describeRung(folder: string, rung: Rung, plan: PicturePlan): Prom
   const { frames, rate } = plan.timeline;
   const segments: Segment[] = [];
   for (let frame = 0; frame < frames; frame += plan.segmentFrames) {
-    const file = await readWhole(join(folder, segmentName(rung.name, segments.length)), 'mdat');
+    const bytes = await wholeSize(join(folder, segmentName(rung.name, segments.length)), 'mdat');
     const seconds = Math.min(plan.segmentFrames, frames - frame) / perSecond(rate);
-    segments.push({ seconds, bytes: file.length });
+    segments.push({ seconds, bytes });
   }
   await writeLines(join(folder, playlistName(rung.name)), [
     ...HEADER,
@@ -63,7 +69,9 @@ async function describeRung(folder: string, rung: Rung, plan: PicturePlan): Prom
     '#EXT-X-ENDLIST',
   ]);
 
-  const init = await readWhole(join(folder, initName(rung.name)), 'moov');
+  const initPath = join(folder, initName(rung.name));
+  await wholeSize(initPath, 'moov');
+  const init = await readFile(initPath);
   const profileAt = init.indexOf('avcC') + 5;
   const attributes = [
     `BANDWIDTH=${peakBitRate(segments)}`,

@@ -5,6 +5,9 @@ import { UnusableVideo } from './unusable-video';
 
 export const MAX_PICTURE_PIXELS = 4096 * 4096;
 
+/** Far more than the longest video has at 240 frames a second, with all its other tracks. */
+const MAX_PACKETS = 1_000_000;
+
 const FIRST_BOXES = /^.{4}(ftyp|moov|mdat|wide|free|skip|pnot)/s;
 const PHOTO_BRANDS = /^.{4}ftyp(hei[cxms]|mif1|avif)/s;
 
@@ -72,7 +75,10 @@ export async function readTracks(path: string, signal: AbortSignal): Promise<Tra
  */
 export async function readTimings(path: string, signal: AbortSignal): Promise<Map<number, Timing>> {
   const timings = new Map<number, Timing>();
+  const overflow = new AbortController();
+  let packets = 0;
   const onLine = (line: string) => {
+    if (++packets === MAX_PACKETS) overflow.abort(new UnusableVideo('too_long'));
     const [index, time, duration, packetFlags] = line.split(',');
     const at = Number(time);
     // D marks a packet that an edit list hides.
@@ -87,7 +93,7 @@ export async function readTimings(path: string, signal: AbortSignal): Promise<Ma
   const { ok, log } = await runTool(
     'ffprobe',
     [...flags({ v: 'warning', show_entries: entries, of: 'csv=p=0' }), ...inputFlags(path)],
-    { signal, onLine },
+    { signal: AbortSignal.any([signal, overflow.signal]), onLine },
   );
   if (!ok || /partial file|Packet corrupt/.test(log)) {
     throw new UnusableVideo('damaged', { cause: log });

@@ -11,7 +11,7 @@ exec 3<&0
 nice -n 10 "$@" 3<&- & tool=$!
 (read -r _ <&3; kill -KILL $tool) >/dev/null 2>&1 & guard=$!
 wait $tool; status=$?
-kill $guard 2>/dev/null
+{ kill $guard; wait $guard; } 2>/dev/null
 exit $status`;
 
 /** The shell could not start it, a signal ended it, or ffmpeg caught one (255). */

@@ -65,7 +65,7 @@ export async function encodeSound(
     ? [
         `[0:${sound.track.index}]asetpts=PTS-(${timeline.origin})/TB`,
         // Follows the timestamps: a late start or a gap becomes silence.
-        `aresample=${SAMPLE_RATE}:async=1:min_hard_comp=0.02:first_pts=0`,
+        `aresample=${SAMPLE_RATE}:async=1:min_hard_comp=0.04:first_pts=0`,
         STEREO,
         `volume=${sound.gainDb}dB`,
         `alimiter=limit=${PEAK_CEILING}:level=false:latency=true`,

@@ -112,20 +112,15 @@ export function scriptedEncoder() {
   return script;
 }
 
-/** Real storage, with a hook before each write and removal that can wait or throw. */
+/** Real storage, with a hook before each write that can wait or throw. */
 export function faultyStorage() {
   const faults = {
     beforePut: undefined as ((key: string) => unknown) | undefined,
-    beforeRemove: undefined as ((key: string) => unknown) | undefined,
     wrap: (real: Storage): Storage => ({
       ...real,
       async put(key, bytes) {
         await faults.beforePut?.(key);
         await real.put(key, bytes);
-      },
-      async remove(key) {
-        await faults.beforeRemove?.(key);
-        await real.remove(key);
       },
     }),
   };

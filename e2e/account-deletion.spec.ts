@@ -42,7 +42,7 @@ test('Acceptance 11: typing DELETE signs out, and the same number starts afresh'
   await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
   await expect(page.getByText(/Asha Kapoor|Drama at lunch/)).toHaveCount(0);
   await openDeletion(page);
-  await expect(page.getByLabel('Draft series: 0')).toBeVisible();
+  await expect(page.getByText('Draft series')).toHaveCount(0);
 });
 
 test('Back cannot leave a deletion at work, and leads nowhere after it', async ({

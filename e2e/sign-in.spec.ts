@@ -1,7 +1,10 @@
 import { newPhone, signIn } from '../backend/testing/api-client';
+import { publishSeries } from '../backend/testing/publishing';
 import { spoilTokens, storedKeys } from './support/account';
 import { expect, test } from './support/fixtures';
 import { button, enterNumberAndCode, signInOnPage, tab } from './support/sign-in';
+
+const ADD = 'Add to favorites';
 
 async function requestCode(page, server, typed) {
   await page.goto(`${server.url}/app/`);
@@ -93,6 +96,47 @@ test('a refused access token is refreshed once, unnoticed', async ({ page, serve
   await loaded;
   await expect(tab(page, 'Home')).toBeVisible();
   expect(refreshes).toHaveLength(1);
+});
+
+test('a phone whose clock is days slow times its writes by the server’s', async ({
+  page,
+  server,
+}) => {
+  const { series } = await publishSeries(server);
+  const start = Date.now();
+  await page.clock.setSystemTime(start - 3 * 86_400_000);
+  await signInOnPage(page, server);
+  const sent = page.waitForRequest('**/events');
+  await page.goto(`${server.url}/app/series/${series.id}`);
+  const [view] = (await sent).postDataJSON().items;
+  expect(Math.abs(Date.parse(view.at) - start)).toBeLessThan(3_600_000);
+});
+
+test('two tabs of one user keep each other’s unsent writes', async ({ page, server }) => {
+  const { creator, series: first } = await publishSeries(server);
+  const { series: second } = await publishSeries(server, { creator });
+  const user = await signIn(server);
+  const context = page.context();
+  await context.route('**/favorites', (route) =>
+    route.request().method() === 'PUT' ? route.abort() : route.continue(),
+  );
+  const tabs = [page, await context.newPage()];
+  for (const [index, { id }] of [first, second].entries()) {
+    await signInOnPage(tabs[index], server, user.phone);
+    await tabs[index].goto(`${server.url}/app/series/${id}`);
+    await expect(button(tabs[index], ADD)).toBeVisible();
+  }
+  for (const each of tabs) {
+    await button(each, ADD).tap();
+    await expect(button(each, ADD)).toHaveCount(0);
+    await each.close();
+  }
+
+  await context.unroute('**/favorites');
+  await signInOnPage(await context.newPage(), server, user.phone);
+  await expect
+    .poll(async () => (await user.call('listFavorites')).items.map(({ id }) => id))
+    .toEqual([second.id, first.id]);
 });
 
 test('Log out ends the sign-in, and the next user sees nothing of the last', async ({

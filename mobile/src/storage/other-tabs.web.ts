@@ -6,3 +6,7 @@ export function restartWhenChangedElsewhere(key: string, beforeRestart: () => vo
     window.location.reload();
   });
 }
+
+/** Read afresh, since another tab may have written it. AsyncStorage is `localStorage` here. */
+export const currentText = (key: string, _lastKnown: string | null): string | null =>
+  localStorage.getItem(key);

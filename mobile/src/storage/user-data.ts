@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { clearCachedFiles } from './cached-files';
 import { deviceValue } from './device-value';
-import { restartWhenChangedElsewhere } from './other-tabs';
+import { currentText, restartWhenChangedElsewhere } from './other-tabs';
 
 /** One user's keys. Once that user's data is wiped, it reads and writes nothing, for good. */
 export interface UserStorage {
@@ -52,7 +52,8 @@ async function readStorage(userId: string): Promise<UserStorage> {
   const texts = new Map(await AsyncStorage.multiGet(await keysUnder(prefix)));
   const isOpen = () => current?.storage === storage;
   const storage: UserStorage = {
-    getItem: (name) => (isOpen() ? (texts.get(prefix + name) ?? null) : null),
+    getItem: (name) =>
+      isOpen() ? currentText(prefix + name, texts.get(prefix + name) ?? null) : null,
     async setItem(name, text) {
       if (!isOpen()) return;
       texts.set(prefix + name, text);

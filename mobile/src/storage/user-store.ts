@@ -5,32 +5,51 @@ import { pack, unpack } from './versioned';
 
 /**
  * A zustand store of plain data that is saved for the signed-in user, is loaded before any screen
- * shows, and is wiped with the rest. A format of another version is dropped.
+ * shows, and is wiped with the rest. A format of another version is dropped. With `sharedByTabs`,
+ * `get` first takes in what another browser tab stored, so a change built on it loses nothing.
  */
-export function createUserStore<State extends object>(name: string, version: number, empty: State) {
+export function createUserStore<State extends object>(
+  name: string,
+  version: number,
+  empty: State,
+  { sharedByTabs = false } = {},
+) {
   const useStore = create<State>(() => empty);
   let storage: UserStorage | null = null;
+  let knownText: string | null = null;
+
+  function load(text: string | null): void {
+    knownText = text;
+    useStore.setState(unpack<State>(version, text) ?? empty, true);
+  }
 
   registerUserData({
     open(opened) {
       storage = opened;
-      useStore.setState(unpack<State>(version, opened.getItem(name)) ?? empty, true);
+      load(opened.getItem(name));
     },
     wipe() {
       storage = null;
-      useStore.setState(empty, true);
+      load(null);
     },
   });
 
   return {
     useStore,
-    get: useStore.getState,
+    get(): State {
+      const text = sharedByTabs && storage ? storage.getItem(name) : knownText;
+      if (text !== knownText) load(text);
+      return useStore.getState();
+    },
     /** Changes the state at once and resolves when it is stored. Ignored after a wipe. */
     async set(change: Partial<State>): Promise<void> {
       if (!storage) return;
-      useStore.setState(change);
+      const state = { ...useStore.getState(), ...change };
+      const stored = storage.setItem(name, pack(version, state));
+      knownText = storage.getItem(name);
+      useStore.setState(state, true);
       // On a full disk the state lives on in memory, and the next change stores all of it.
-      await storage.setItem(name, pack(version, useStore.getState())).catch(console.warn);
+      await stored.catch(console.warn);
     },
   };
 }

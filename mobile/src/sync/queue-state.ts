@@ -74,7 +74,7 @@ export function markSent<Kind extends WriteKind>(
   const writes = { ...writesOf(state, kind) };
   for (const [key, write] of batch) {
     // One that was replaced in flight is still to be sent.
-    if (writes[key] !== write) continue;
+    if (writes[key]?.updatedAt !== write.updatedAt) continue;
     sentIn[key] = batchesSent;
     // The server clamps a future time. Left as it is, it would hide newer writes here.
     if (write.updatedAt > serverNow) writes[key] = { ...write, updatedAt: serverNow };

@@ -11,13 +11,20 @@ import { createWriteQueue } from './write-queue';
 const FIRST_RETRY_MS = 2000;
 const LAST_RETRY_MS = 60_000;
 
-export const queueStore = createUserStore('queue', 1, emptyQueue);
+const shared = { sharedByTabs: true };
+
+export const queueStore = createUserStore('queue', 1, emptyQueue, shared);
 
 export const useQueue = queueStore.useStore;
 
 export const writeQueue = createWriteQueue({
   queue: queueStore,
-  checkpoint: createUserStore<{ latest: LocalProgress | null }>('checkpoint', 1, { latest: null }),
+  checkpoint: createUserStore<{ latest: LocalProgress | null }>(
+    'checkpoint',
+    1,
+    { latest: null },
+    shared,
+  ),
   request,
   now: clock.now,
 });

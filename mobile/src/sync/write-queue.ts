@@ -21,7 +21,7 @@ export interface QueueParts {
   /** Apart from the queue, so that writing it each second is cheap and redraws nothing. */
   checkpoint: Stored<{ latest: LocalProgress | null }>;
   request: Requester;
-  now(): number;
+  now: () => number;
 }
 
 export type Position = Omit<LocalProgress, 'updatedAt'>;

@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { request } from '@/api/client';
 import { AppText } from '@/components/app-text';
 import { t } from '@/i18n';
-import { colors, radius, space } from '@/theme';
 import { sendQueue } from '@/sync/queue';
+import { colors, radius, space } from '@/theme';
 
 const STATUSES = ['approved', 'submitted', 'draft', 'rejected'] as const;
 const OTHERS = ['episodes', 'products', 'favorites', 'episodesWatched'] as const;
 
 const rowsOf = (counts: Counts | undefined) => [
-  ...STATUSES.map((status) => ({
+  // A viewer with no series is spared four rows of zeros.
+  ...STATUSES.filter((status) => counts?.series[status] !== 0).map((status) => ({
     what: t(`account.deletion.series.${status}`),
     count: counts?.series[status],
   })),

@@ -1,6 +1,8 @@
 import type { Profile } from '@microdrama/contract';
+import { useEffect, useState } from 'react';
 
 import { useProfile } from '@/api/profile';
+import { goBack } from '@/components/navigation';
 import { PageFrame } from '@/components/page-frame';
 import { QueryFallback } from '@/components/query-states';
 import { useLeaveGuard } from '@/components/use-leave-guard';
@@ -20,7 +22,12 @@ export function EditProfileScreen() {
 }
 
 function EditProfile({ profile }: { profile: Profile }) {
-  const form = useProfileForm(profile, () => leave());
-  const leave = useLeaveGuard(form.dirty);
+  const [saved, setSaved] = useState(false);
+  const form = useProfileForm(profile, () => setSaved(true));
+  useLeaveGuard(form.dirty && !saved);
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
+
   return <ProfileEditor form={form} title={t('account.profile.edit')} leave="close" />;
 }

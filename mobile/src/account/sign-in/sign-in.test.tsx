@@ -19,7 +19,7 @@ test.each(['98765 43210', '+91 98765-43210', '\u202a098765 43210\u202c', '९८
   async (number) => {
     await reachCodeEntry(number);
     expect(api.calls('sendCode').map(({ body }) => body)).toEqual([{ phone: PHONE }]);
-    expect(screen.getByText(/\+91 98765 43210/)).toBeOnTheScreen();
+    expect(screen.getByText(/\+91\s98765\s43210/)).toBeOnTheScreen();
   },
 );
 

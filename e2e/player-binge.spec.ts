@@ -9,7 +9,7 @@ import {
   submitAndApprove,
   uploadVideo,
 } from '../backend/testing/publishing';
-import { type ServerProcess, startServer } from '../backend/testing/server-process';
+import { startTestBackend, type TestBackend } from '../backend/testing/test-backend';
 import { expect, test } from './support/fixtures';
 import { expectPlaying, pause, playSeries, videoLog, viewerOn } from './support/player';
 import { button } from './support/sign-in';
@@ -19,13 +19,13 @@ const EPISODES = 200;
 /** Below the limit on one creator's pending uploads. */
 const AT_ONCE = 40;
 
-// The stand-in gives every episode its bundled video, which spares 200 transcodes.
-let standIn: ServerProcess;
+// This backend gives every episode the sample video, which spares 200 transcodes.
+let backend: TestBackend;
 let series: SeriesDetail;
 
 test.beforeAll(async () => {
-  standIn = await startServer({ args: ['stand-in', '--empty'] });
-  const creator = await signIn(standIn);
+  backend = await startTestBackend({ env: { WEB_DIR: process.env.WEB_DIR } });
+  const creator = await signIn(backend);
   const { id } = await draftSeries(creator, { episodes: [] });
   const file = await clip({ seconds: 0.2 });
   for (let done = 0; done < EPISODES; done += AT_ONCE) {
@@ -38,14 +38,14 @@ test.beforeAll(async () => {
     }
     for (const episodeId of ids) await settledEpisode(creator, episodeId);
   }
-  series = await submitAndApprove(standIn, creator, id);
+  series = await submitAndApprove(backend, creator, id);
 });
 
-test.afterAll(() => standIn.close());
+test.afterAll(() => backend.stop());
 
 test.beforeEach(async ({ page }) => {
-  await viewerOn(page, standIn);
-  await playSeries(page, standIn, series.id);
+  await viewerOn(page, backend);
+  await playSeries(page, backend, series.id);
 });
 
 async function footprint(page: Page) {

@@ -15,7 +15,22 @@ describe('preloading', () => {
     expect(rig.playerOf(1)).toMatchObject({ positionSec: 40, starts: [], audioMixingMode: 'auto' });
     expect(rig.playerOf(1).bufferEndSec).toBeLessThan(42.5);
     expect(rig.playerOf(1).bufferOptions.maxBufferBytes).toBeLessThan(500_000);
+    expect(rig.playerOf(1).timeUpdateEventInterval).toBe(0);
     expect(rig.written).toEqual([]);
+  });
+
+  it('stops when a screen has spent its budget on changing targets, until the next screen', async () => {
+    const rig = playbackRig([{}, {}, {}, {}]);
+    for (const episode of rig.episodes) {
+      rig.playback.preload(episode);
+      await wait(2000);
+    }
+    expect([1, 2, 3, 4].filter(rig.playerOf)).toEqual([1, 2]);
+
+    rig.playback.enterScreen();
+    rig.playback.preload(rig.episodes[3]);
+    await wait(2000);
+    expect(rig.playerOf(4)).toBeDefined();
   });
 
   it('shows and plays the preloaded player in the tap itself', async () => {

@@ -13,7 +13,7 @@ import { type Opening, Session } from './session';
 import { closedState, type Page, type PlaybackState } from './state';
 
 export const BOOST_RATE = 2;
-export const SPINNER_AFTER_MS = 500;
+const SPINNER_AFTER_MS = 500;
 
 const sameItems = <T>(held: T[], fresh: T[]): T[] =>
   held.length === fresh.length && held.every((item, at) => shallow(item, fresh[at])) ? held : fresh;
@@ -29,7 +29,9 @@ export class Playback<E extends Engine> {
   private session: Session<E> | null = null;
   private spentBeforeScreen = 0;
   private readonly cueAlarm = new Alarm();
-  private readonly spinnerAlarm = new Alarm();
+  private readonly waitAlarm = new Alarm();
+  /** The episode whose picture is waiting for data, and whether it has waited long. */
+  private wait = { episodeId: null as string | null, long: false };
 
   constructor(
     createEngine: (listener: EngineListener) => E,
@@ -46,7 +48,7 @@ export class Playback<E extends Engine> {
     this.spentBeforeScreen = this.pool.spentBytes;
   }
 
-  /** Readies the episode that a tap would most likely open; nothing stops the preloading. */
+  /** Readies the episode that a tap would most likely open. Given none, it stops preloading. */
   preload(episode: Playable | undefined): void {
     if (this.session) return;
     this.pool.holdOthers([]);
@@ -141,7 +143,7 @@ export class Playback<E extends Engine> {
     session?.drive(rate);
     const surfaces = this.pool.slots.map(({ id, engine }) => ({ id, engine }));
     this.cueAlarm.clear();
-    if (!session) this.spinnerAlarm.clear();
+    if (!session) this.timeWait(null);
     store.setState({
       ...(session ? this.describe(session, held, rate) : closedState),
       surfaces: sameItems(held.surfaces, surfaces),
@@ -149,7 +151,7 @@ export class Playback<E extends Engine> {
   };
 
   private describe(session: Session<E>, held: PlaybackState<E>, rate: number) {
-    const { engine, episode, problem } = session.viewing;
+    const { engine, episode, trouble } = session.viewing;
     const { positionSec, bufferedSec } = engine;
     const { finished, paused } = session;
 
@@ -159,15 +161,11 @@ export class Playback<E extends Engine> {
       this.cueAlarm.set(Math.ceil(cues.changesInMs / rate), this.update);
     }
 
-    const starved = engine.status !== 'ready' && !problem && !finished;
-    const waited = held.episode?.id === episode.id;
-    if (!starved || !waited) this.spinnerAlarm.clear();
-    const waiting = starved && waited && held.waiting;
-    if (starved && !waiting && !this.spinnerAlarm.pending) {
-      this.spinnerAlarm.set(SPINNER_AFTER_MS, () => {
-        this.store.setState({ waiting: true });
-      });
-    }
+    const starved = engine.status !== 'ready' && !trouble && !finished;
+    this.timeWait(starved ? episode.id : null);
+    // What is buffered plays on offline; the notice comes when it has run out.
+    const problem = trouble ?? (this.wait.long && !this.ports.isOnline() ? 'offline' : null);
+    const waiting = this.wait.long && !problem;
 
     return {
       series: session.series,
@@ -180,6 +178,17 @@ export class Playback<E extends Engine> {
       upcomingCue: cues.upcoming,
       ...{ episode, paused, finished, waiting, positionSec, bufferedSec },
     };
+  }
+
+  private timeWait(episodeId: string | null): void {
+    if (episodeId === this.wait.episodeId) return;
+    this.wait = { episodeId, long: false };
+    this.waitAlarm.clear();
+    if (episodeId === null) return;
+    this.waitAlarm.set(SPINNER_AFTER_MS, () => {
+      this.wait.long = true;
+      this.update();
+    });
   }
 
   private pages(session: Session<E>): Page[] {

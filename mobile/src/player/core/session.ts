@@ -93,10 +93,10 @@ export class Session<E extends Engine> {
   /** Brings the players in line with the state. The playing one comes first. */
   drive(rate: number): void {
     if (!this.ended) this.viewing.setRate(this.paused ? 0 : rate);
-    const { engine, episode, problem } = this.viewing;
+    const { engine, episode, trouble } = this.viewing;
     const whole = engine.bufferedSec >= lengthSec(episode) - WHOLE_SEC;
     const aheadSec = whole ? Infinity : (engine.bufferedSec - engine.positionSec) / (rate || 1);
-    this.room = headroom({ ready: engine.status === 'ready' && !problem, aheadSec }, this.room);
+    this.room = headroom({ ready: engine.status === 'ready' && !trouble, aheadSec }, this.room);
 
     const { next, previous } = neighbourAllowances[this.room];
     const wanted = [
@@ -135,7 +135,6 @@ export class Session<E extends Engine> {
     const { pool, ports } = this;
     return new Viewing(episode, {
       ledger: this.ledger(),
-      isOnline: () => ports.isOnline(),
       now: () => ports.now(),
       onChange: this.onChange,
       lookUp: async (asked) => {

@@ -129,7 +129,11 @@ describe('trouble', () => {
     await wait(1000);
     rig.setOnline(false);
     await wait(1000);
-    expect(rig.state().problem).toBeNull();
+    rig.playback.seek(1);
+    for (let tick = 0; tick < 30; tick++) {
+      await wait(10);
+      expect(rig.state().problem).toBeNull();
+    }
     await wait(30_000);
     expect(rig.state()).toMatchObject({ problem: 'offline', waiting: false });
 

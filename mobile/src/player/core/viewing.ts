@@ -13,7 +13,7 @@ const OFFLINE_RETRY_MS = 5000;
 /** Playing on this far past a failure shows that it is over. */
 const RECOVERED_SEC = 3;
 
-export interface ViewingHost extends Pick<Ports, 'lookUp' | 'isOnline' | 'now'> {
+export interface ViewingHost extends Pick<Ports, 'lookUp' | 'now'> {
   ledger: Ledger;
   /** Gives a player at the position; `afresh` discards what it had loaded. */
   prepare(episode: Playable, startSec: number, afresh: boolean): Engine;
@@ -23,7 +23,7 @@ export interface ViewingHost extends Pick<Ports, 'lookUp' | 'isOnline' | 'now'> 
 /** One opening of one episode: its player, its tally, and its way out of trouble. */
 export class Viewing {
   engine: Engine;
-  private trouble: Problem | null = null;
+  trouble: Problem | null = null;
   private tally: Tally;
   private rate = 0;
   private steered = false;
@@ -41,12 +41,6 @@ export class Viewing {
     this.engine = host.prepare(episode, startSec, false);
     this.tally = new Tally(episode, startSec, host.ledger);
     this.check();
-  }
-
-  /** What is buffered plays on offline; the notice comes when it has run out. */
-  get problem(): Problem | null {
-    const starved = this.engine.status !== 'ready' && !this.host.isOnline();
-    return this.trouble ?? (starved ? 'offline' : null);
   }
 
   /** Plays at this speed, or pauses and saves at 0. */

@@ -25,6 +25,7 @@ export class VideoEngine implements Engine {
   /** The last known position. Reading `currentTime` blocks on Android, so time runs from here. */
   private anchor = { positionSec: 0, atMs: 0 };
   private seeking = false;
+  private timed = false;
   private bufferEndSec = 0;
   private countedSec = 0;
   private bytes = 0;
@@ -74,6 +75,11 @@ export class VideoEngine implements Engine {
 
   /** An estimate, from the buffered time and the rung's bit rate: neither platform counts. */
   get spentBytes(): number {
+    const endSec = this.replacing ? 0 : this.player.bufferedPosition;
+    if (endSec > this.countedSec) {
+      this.bytes += ((endSec - this.countedSec) * (this.player.videoTrack?.bitrate ?? 0)) / 8;
+      this.countedSec = endSec;
+    }
     return this.bytes;
   }
 
@@ -84,6 +90,7 @@ export class VideoEngine implements Engine {
     this.status = 'loading';
     this.landed = false;
     this.replacing = true;
+    this.paceTimeEvents();
     this.seek(startSec);
     this.allow(allowance);
     this.player.replaceAsync({ uri: url, contentType: 'hls' }).then(
@@ -101,7 +108,6 @@ export class VideoEngine implements Engine {
   }
 
   allow({ aheadSec, bytes }: Allowance): void {
-    this.player.timeUpdateEventInterval = aheadSec > 0 ? TIME_EVENT_SEC : 0;
     this.player.bufferOptions = {
       preferredForwardBufferDuration: Math.max(aheadSec, LEAST_BUFFER_SEC),
       maxBufferBytes: bytes ?? 0,
@@ -114,6 +120,7 @@ export class VideoEngine implements Engine {
   play(rate: number): void {
     this.setAnchor(this.positionSec);
     this.rate = rate;
+    this.paceTimeEvents();
     if (this.replacing) return;
     // On iOS setting the rate starts playback, so it is set nowhere else.
     this.player.playbackRate = rate;
@@ -126,6 +133,7 @@ export class VideoEngine implements Engine {
     this.moving = false;
     this.interruption.clear();
     this.player.pause();
+    this.paceTimeEvents();
   }
 
   seek(positionSec: number): void {
@@ -143,6 +151,13 @@ export class VideoEngine implements Engine {
     this.player.release();
   }
 
+  /** Android sends them while paused too, which would keep a preloaded screen awake. */
+  private paceTimeEvents(): void {
+    const needed = this.rate > 0 || this.status === 'loading';
+    if (needed !== this.timed) this.player.timeUpdateEventInterval = needed ? TIME_EVENT_SEC : 0;
+    this.timed = needed;
+  }
+
   private setAnchor(positionSec: number): void {
     this.anchor = { positionSec, atMs: performance.now() };
   }
@@ -154,9 +169,6 @@ export class VideoEngine implements Engine {
     this.seeking = false;
     this.setAnchor(positionSec);
     this.bufferEndSec = bufferEndSec;
-    if (bufferEndSec <= this.countedSec) return;
-    this.bytes += ((bufferEndSec - this.countedSec) * (this.player.videoTrack?.bitrate ?? 0)) / 8;
-    this.countedSec = bufferEndSec;
   }
 
   private onStatus(): void {
@@ -192,6 +204,7 @@ export class VideoEngine implements Engine {
       const showing = status === 'readyToPlay' || this.ended;
       this.status = this.landed && showing ? 'ready' : 'loading';
     }
+    this.paceTimeEvents();
     this.listener('changed');
   }
 }

@@ -1,6 +1,5 @@
 import type { SeriesCard } from '@microdrama/contract';
 import { StyleSheet, View } from 'react-native';
-import type { PanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,15 +21,16 @@ import { TopBar } from './top-bar';
 import { TouchSurface } from './touch-surface';
 import { useDeskInput } from './use-desk-input';
 import { useFading } from './use-fading';
+import type { Paging } from './use-paging';
 
 interface Props {
   series: SeriesCard;
   episode: Playable;
-  swipe: PanGesture;
+  paging: Paging;
 }
 
 /** All that lies over the picture. */
-export function Controls({ series, episode, swipe }: Props) {
+export function Controls({ series, episode, paging }: Props) {
   const insets = useSafeAreaInsets();
   const finished = usePlayback((state) => state.finished);
   const problem = usePlayback((state) => state.problem);
@@ -41,7 +41,7 @@ export function Controls({ series, episode, swipe }: Props) {
 
   return (
     <View style={styles.layer}>
-      <TouchSurface episode={episode} swipe={swipe} />
+      <TouchSurface episode={episode} swipe={paging.swipe} />
       <Shades style={fading} />
       {finished && <EndCard series={series} />}
       {problem && <ProblemNotice problem={problem} />}
@@ -50,7 +50,8 @@ export function Controls({ series, episode, swipe }: Props) {
       <View style={[styles.column, safe]}>
         <TopBar episode={episode} awake={awake} fading={fading} />
         {!finished && !problem && (
-          <View style={styles.foot}>
+          // As a prop, since an animated view's style is inline on the web, where box-none is lost.
+          <Animated.View pointerEvents="box-none" style={paging.settled}>
             <View style={styles.footRow}>
               <View style={styles.caption}>
                 <CueChip onPress={(cue) => sheet.show({ kind: 'product', cue })} />
@@ -72,7 +73,7 @@ export function Controls({ series, episode, swipe }: Props) {
               </Animated.View>
             </View>
             <Scrubber episode={episode} fading={fading} onUse={wake} />
-          </View>
+          </Animated.View>
         )}
       </View>
       <PlayerSheet sheet={sheet} episode={episode} />
@@ -83,7 +84,6 @@ export function Controls({ series, episode, swipe }: Props) {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
   column: { ...centredColumn, flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  foot: { pointerEvents: 'box-none' },
   footRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -11,7 +11,7 @@ import { usePaging } from './use-paging';
 export function Stage() {
   const series = usePlayback((state) => state.series);
   const episode = usePlayback((state) => state.episode);
-  const { offset, swipe } = usePaging();
+  const paging = usePaging();
   const open = series !== null;
   return (
     <View
@@ -21,9 +21,9 @@ export function Stage() {
       style={[styles.stage, !open && styles.closed]}
     >
       <View style={styles.window}>
-        <Pager offset={offset} />
+        <Pager offset={paging.offset} />
       </View>
-      {series && episode && <Controls series={series} episode={episode} swipe={swipe} />}
+      {series && episode && <Controls series={series} episode={episode} paging={paging} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -16,8 +16,16 @@ export function usePaging() {
   const { height } = useSafeAreaFrame();
   const open = usePlayback(({ series }) => series !== null);
   const page = usePlayback((state) => state.page);
-  const first = usePlayback(({ pages }) => pages[0]?.page ?? 0);
-  const last = usePlayback(({ pages }) => pages.at(-1)?.page ?? 0);
+  // The whole series' range, so that swipes can run ahead of a busy JavaScript thread.
+  const first = usePlayback(
+    ({ page, episodes, episode }) =>
+      page -
+      Math.max(
+        episodes.findIndex(({ id }) => id === episode?.id),
+        0,
+      ),
+  );
+  const last = first + usePlayback(({ episodes }) => Math.max(episodes.length - 1, 0));
 
   const offset = useSharedValue(0);
   /** The page that the offset rests on, or is on its way to. */
@@ -57,5 +65,12 @@ export function usePaging() {
       offset.set(withTiming(target.get(), SETTLE));
     });
 
-  return { offset, swipe };
+  /** For what belongs to one episode: it is gone while the pager is between two. */
+  const settled = useAnimatedStyle(() => ({
+    opacity: Math.max(1 - 4 * Math.abs(offset.get() - Math.round(offset.get())), 0),
+  }));
+
+  return { offset, swipe, settled };
 }
+
+export type Paging = ReturnType<typeof usePaging>;

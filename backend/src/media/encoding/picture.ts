@@ -11,6 +11,9 @@ import { UnusableVideo } from './unusable-video';
 const POSTER_SHORT_SIDE = 540;
 const INTERLACED = ['tt', 'bb', 'tb', 'bt'];
 
+/** Reads an input with no thread of its own. On one, the sound falls behind and pictures pile up. */
+const IN_TURN = flags({ thread_queue_size: 0 });
+
 const X264_TUNING = [
   // A simpler motion search and a fixed pattern of frames save time at the same SSIM.
   'me=dia',
@@ -86,6 +89,8 @@ function rungOutput(rung: Rung, { segmentFrames, recipe }: PicturePlan): string[
       map_chapters: -1,
       // Or the delay of reordered frames would be added to every time.
       avoid_negative_ts: 'disabled',
+      // Waits for the sound however far behind it is read, or segments would go out without it.
+      max_interleave_delta: 0,
       f: 'hls',
       // Shorter than any segment: cut at every key frame.
       hls_time: 0.01,
@@ -105,7 +110,9 @@ export async function encodePicture(plan: PicturePlan, options: ToolOptions): Pr
     'ffmpeg',
     [
       ...['-y', '-copyts', ...flags({ v: 'error', max_error_rate: 0.02 })],
+      ...IN_TURN,
       ...inputFlags(plan.source.path),
+      ...IN_TURN,
       ...flags({ f: 'aac', i: SOUND_FILE, filter_complex: filterGraph(plan) }),
       ...plan.ladder.flatMap((rung) => rungOutput(rung, plan)),
       ...flags({ map: '[poster]', 'frames:v': 1, 'q:v': 7, map_metadata: -1, update: 1 }),

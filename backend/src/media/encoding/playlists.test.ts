@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
 
-import { footage } from '../../../testing/clips';
+import { clip, footage } from '../../../testing/clips';
 import { filesOf, runFf } from '../../../testing/media-probe';
 import { encodingBench } from '../../../testing/recordings';
 
@@ -52,4 +52,18 @@ test('the master playlist states measured rates, and the folder holds only what 
     CODECS: '"avc1.64001e,mp4a.40.2"',
   });
   expect(Number(first.attributes.BANDWIDTH)).toBeLessThan(800_000);
+});
+
+test('every segment of a minute carries its own second of sound', async () => {
+  const { folder, first } = await encode(await clip({ seconds: 60 }));
+  const [, ...segments] = filesOf(await readFile(first.path, 'utf8'));
+  expect(segments).toHaveLength(60);
+  for (const name of segments) {
+    const bytes = await readFile(join(folder, name));
+    const header = bytes.subarray(0, bytes.indexOf('mdat'));
+    // The last track run is the sound's: 47 packets a second, give or take the frames' reordering.
+    expect(Math.abs(header.readUInt32BE(header.lastIndexOf('trun') + 8) - 47), name).toBeLessThan(
+      6,
+    );
+  }
 });

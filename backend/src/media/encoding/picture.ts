@@ -1,6 +1,6 @@
 import { colourFilters } from './colour';
 import { initName, playlistName, POSTER, segmentName } from './file-names';
-import { type Rung, rungWithin } from './ladder';
+import { type Rung, rungWithin, shortSide } from './ladder';
 import { inputFlags } from './probe';
 import type { Recipe } from './recipe';
 import { flags, runTool, type ToolOptions } from './run-tool';
@@ -23,6 +23,9 @@ const X264_TUNING = [
   // Keeps the first segment, which a viewer waits for, near the size of the others.
   'vbv-init=0.6',
 ];
+
+/** Above 720p a rung takes half of the time and few links carry it, so its search is coarser. */
+const LARGE_RUNG_TUNING = ['subme=1', 'partitions=i8x8,i4x4', 'weightp=0'];
 
 export interface PicturePlan {
   source: Source;
@@ -74,7 +77,9 @@ function rungOutput(rung: Rung, { segmentFrames, recipe }: PicturePlan): string[
       // Key frames start segments and come nowhere else, so the rungs line up.
       g: segmentFrames,
       sc_threshold: 0,
-      'x264-params': X264_TUNING.join(':'),
+      'x264-params': [...X264_TUNING, ...(shortSide(rung) > 720 ? LARGE_RUNG_TUNING : [])].join(
+        ':',
+      ),
       // Drops the encoder's 700-byte note about itself from the first frame.
       'bsf:v': 'filter_units=remove_types=6',
       // Also repeats a late first frame back to time 0.

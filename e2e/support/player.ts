@@ -78,6 +78,7 @@ export async function expectPlaying(page: Page, counter?: string) {
 export async function playSeries(page: Page, backend: Backend, seriesId: string) {
   await page.goto(`${backend.url}/app/series/${seriesId}`);
   await page.getByTestId('play-series').tap();
+  await expect(button(page, 'Close player')).toBeVisible();
   await expect.poll(() => picture(page), { intervals: [50] }).toMatchObject({ paused: false });
   await playsPast(page, 0);
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { readSeries } from '@/sync/series';
 
+import { Alarm } from './core/alarm';
 import { isPlayable } from './core/playable';
 import { playback } from './playback';
 
@@ -13,14 +14,23 @@ interface Choice {
   preview?: boolean;
 }
 
+/** Navigating and drawing the controls would hold up the first frames, so they come after them. */
+const PICTURE_FIRST_MS = 250;
+
+const navigation = new Alarm();
+
 /** Call it in the tap's handler: the picture starts there, and the route follows. */
 export function openPlayer({ series, episode, preview = false }: Choice): void {
-  if (isPlayable(episode)) {
-    const episodes = series.episodes ?? readSeries(series.id)?.episodes;
-    playback.open({ series: { ...series, episodes }, episode, preview });
-  }
-  router.navigate({
-    pathname: '/watch/[seriesId]',
-    params: { seriesId: series.id, episode: episode.id, ...(preview && { preview: '1' }) },
+  const navigate = () =>
+    router.navigate({
+      pathname: '/watch/[seriesId]',
+      params: { seriesId: series.id, episode: episode.id, ...(preview && { preview: '1' }) },
+    });
+  if (!isPlayable(episode)) return navigate();
+
+  const episodes = series.episodes ?? readSeries(series.id)?.episodes;
+  playback.open({ series: { ...series, episodes }, episode, preview });
+  navigation.set(PICTURE_FIRST_MS, () => {
+    if (playback.store.getState().series) navigate();
   });
 }

@@ -5,11 +5,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useOnline } from '@/api/query-client';
 
 import { isPlayable, videoKey } from './core/playable';
-import { playback, usePlayback } from './playback';
+import { playback } from './playback';
+import { useOnWatchRoute } from './watch-route';
 
 /** Readies the episode at the position where it would start, while the screen is in front. */
 export function usePreload(episode: Episode | undefined): void {
-  const playerOpen = usePlayback(({ series }) => series !== null);
+  const playerOpen = useOnWatchRoute();
   const inFront = useIsFocused() && !playerOpen;
   const online = useOnline();
   const playable = episode && isPlayable(episode) ? episode : undefined;

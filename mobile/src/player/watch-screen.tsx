@@ -8,6 +8,7 @@ import { useSeries } from '@/sync/series';
 
 import { isPlayable } from './core/playable';
 import { playback, usePlayback } from './playback';
+import { onWatchRoute } from './watch-route';
 
 /** Changing the address redraws the navigator, which can wait until a swipe has settled. */
 const ADDRESS_DELAY_MS = 700;
@@ -27,7 +28,15 @@ export function WatchScreen({ seriesId, episodeId, preview }: Props) {
   const episodes = series?.episodes.filter(isPlayable) ?? [];
   const episode = episodeId ? episodes.find(({ id }) => id === episodeId) : playTarget(episodes);
 
-  useFocusEffect(useCallback(() => () => playback.close(), []));
+  useFocusEffect(
+    useCallback(() => {
+      onWatchRoute.setState(true);
+      return () => {
+        playback.close();
+        onWatchRoute.setState(false);
+      };
+    }, []),
+  );
 
   useEffect(() => {
     if (!focused || !series) return;

@@ -10,5 +10,8 @@ export const videoKey = (episode: Playable): string => `${episode.id}/${episode.
 
 export const lengthSec = (episode: Episode): number => episode.durationMs / 1000;
 
+/** Where the last frame comes on screen. A player reports the end only some time after that. */
+export const lastFrameSec = (episode: Episode): number => lengthSec(episode) - 1 / 30;
+
 /** Where a seek stops: at the very end some players show no picture and report no end. */
 export const lastPictureSec = (episode: Episode): number => Math.max(lengthSec(episode) - 0.1, 0);

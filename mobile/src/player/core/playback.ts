@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { Alarm } from './alarm';
 import { readCues } from './cue-clock';
 import type { Engine, EngineListener } from './engine';
-import type { Playable } from './playable';
+import { lastFrameSec, type Playable } from './playable';
 import { Pool } from './pool';
 import type { Ports } from './ports';
 import { HOLD, screenAllowance } from './preload-plan';
@@ -28,7 +28,7 @@ export class Playback<E extends Engine> {
   private readonly pool: Pool<E>;
   private session: Session<E> | null = null;
   private spentBeforeScreen = 0;
-  private readonly cueAlarm = new Alarm();
+  private readonly boundaryAlarm = new Alarm();
   private readonly waitAlarm = new Alarm();
   /** The episode whose picture is waiting for data, and whether it has waited long. */
   private wait = { episodeId: null as string | null, long: false };
@@ -142,7 +142,7 @@ export class Playback<E extends Engine> {
     const rate = held.boosted ? BOOST_RATE : held.speed;
     session?.drive(rate);
     const surfaces = this.pool.slots.map(({ id, engine }) => ({ id, engine }));
-    this.cueAlarm.clear();
+    this.boundaryAlarm.clear();
     if (!session) this.timeWait(null);
     store.setState({
       ...(session ? this.describe(session, held, rate) : closedState),
@@ -156,9 +156,10 @@ export class Playback<E extends Engine> {
     const { finished, paused } = session;
 
     const cues = readCues(episode.cues, positionSec);
-    // Time events come four times a second; a timer aimed at the boundary is exact.
-    if (engine.moving && cues.changesInMs < Infinity) {
-      this.cueAlarm.set(Math.ceil(cues.changesInMs / rate), this.update);
+    // Time events come four times a second; a timer aimed at the next boundary is exact.
+    if (engine.moving) {
+      const boundaryInMs = Math.min(cues.changesInMs, (lastFrameSec(episode) - positionSec) * 1000);
+      this.boundaryAlarm.set(Math.ceil(boundaryInMs / rate), this.update);
     }
 
     const starved = engine.status !== 'ready' && !trouble && !finished;

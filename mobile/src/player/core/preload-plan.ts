@@ -10,7 +10,7 @@ const USEFUL_BYTES = 120_000;
 export const HOLD: Allowance = { aheadSec: 0 };
 export const PLAYING: Allowance = { aheadSec: 30 };
 const FIRST_SECONDS: Allowance = { aheadSec: 2 };
-const CUSHION: Allowance = { aheadSec: 6 };
+const CUSHION: Allowance = { aheadSec: 4 };
 
 /** What a screen may still preload, given what it has fetched. */
 export function screenAllowance(spentBytes: number): Allowance {

@@ -92,6 +92,7 @@ export class Session<E extends Engine> {
 
   /** Brings the players in line with the state. The playing one comes first. */
   drive(rate: number): void {
+    if (this.viewing.onLastFrame) this.onEngineEvent('ended');
     if (!this.ended) this.viewing.setRate(this.paused ? 0 : rate);
     const { engine, episode, trouble } = this.viewing;
     const whole = engine.bufferedSec >= lengthSec(episode) - WHOLE_SEC;

@@ -2,7 +2,7 @@ import { latestWrite, resumePosition } from '@microdrama/contract';
 
 import { Alarm } from './alarm';
 import type { Engine } from './engine';
-import { isPlayable, lastPictureSec, lengthSec, type Playable } from './playable';
+import { isPlayable, lastFrameSec, lastPictureSec, lengthSec, type Playable } from './playable';
 import type { Ledger, Lookup, Ports } from './ports';
 import { Tally } from './tally';
 
@@ -41,6 +41,10 @@ export class Viewing {
     this.engine = host.prepare(episode, startSec, false);
     this.tally = new Tally(episode, startSec, host.ledger);
     this.check();
+  }
+
+  get onLastFrame(): boolean {
+    return this.engine.moving && this.engine.positionSec >= lastFrameSec(this.episode);
   }
 
   /** Plays at this speed, or pauses and saves at 0. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/theme';
 
 import { usePlayback } from '../playback';
+import { useOnWatchRoute } from '../watch-route';
 import { Controls } from './controls';
 import { Pager } from './pager';
 import { usePaging } from './use-paging';
@@ -12,6 +13,7 @@ export function Stage() {
   const series = usePlayback((state) => state.series);
   const episode = usePlayback((state) => state.episode);
   const paging = usePaging();
+  const routed = useOnWatchRoute();
   const open = series !== null;
   return (
     <View
@@ -23,7 +25,9 @@ export function Stage() {
       <View style={styles.window}>
         <Pager offset={paging.offset} />
       </View>
-      {series && episode && <Controls series={series} episode={episode} paging={paging} />}
+      {routed && series && episode && (
+        <Controls series={series} episode={episode} paging={paging} />
+      )}
     </View>
   );
 }

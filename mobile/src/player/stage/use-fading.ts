@@ -26,7 +26,7 @@ export function useFading(episodeId: string) {
     return () => clearTimeout(timer);
   }, [still, occasion]);
 
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0);
   useEffect(() => {
     opacity.set(withTiming(awake ? 1 : 0, { duration: awake ? motion.fadeMs : motion.riseMs }));
   }, [awake, opacity]);

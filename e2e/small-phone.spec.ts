@@ -111,6 +111,7 @@ test('every screen fits a 320-wide phone, with labelled controls that a thumb ca
 
   await visit(`series/${series.id}`, page.getByTestId('play-series'));
   await page.getByTestId('play-series').tap();
+  await button(page, 'Close player').waitFor();
   await page.getByTestId('cue-chip').waitFor();
   await page.keyboard.press('Space');
   await expect(page.getByTestId('cue-chip')).toBeInViewport({ ratio: 1 });

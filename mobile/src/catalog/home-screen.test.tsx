@@ -79,6 +79,7 @@ test('a Continue watching card shows the time left and opens its episode', async
   const card = await screen.findByLabelText('Continue watching Monsoon Letters, episode 2');
   expect(within(card).getByText('0:20 left')).toBeVisible();
   await press(/^Continue watching/);
+  await screen.findByLabelText('Close player');
   expect(app.getPathnameWithParams()).toBe(`/watch/${series.id}?episode=${episode.id}`);
 });
 

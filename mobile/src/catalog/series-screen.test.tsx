@@ -38,6 +38,7 @@ test('it shows the series with its progress, and Play resumes the first unfinish
   expect(button('Episode 3, Episode title 3, 1:00')).toBeVisible();
 
   await press('Resume EP 2');
+  await screen.findByLabelText('Close player');
   expect(app.getPathnameWithParams()).toBe(`/watch/${series.id}?episode=${series.episodes[1].id}`);
 });
 
@@ -61,6 +62,7 @@ test('a series that is out of the catalog counts nothing and plays as a preview'
   const app = await openSeries(aSeries({ status: 'rejected' }));
   expect(screen.queryByLabelText('Add to favorites')).toBeNull();
   await press('Play EP 1');
+  await screen.findByLabelText('Close player');
   expect(app.getSearchParams()).toMatchObject({ preview: '1' });
   expect(sent('recordEvents')).toEqual([]);
 });

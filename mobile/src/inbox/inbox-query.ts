@@ -9,7 +9,12 @@ import { createUserStore } from '@/storage/user-store';
 export const inboxQuery = pagedQuery(['inbox'], (call) => request('listNotifications', call));
 
 /** Items read on this phone that the server has yet to hear of. */
-const unsentReads = createUserStore<{ ids: string[] }>('inbox-reads', 1, { ids: [] });
+const unsentReads = createUserStore<{ ids: string[] }>(
+  'inbox-reads',
+  1,
+  { ids: [] },
+  { sharedByTabs: true },
+);
 
 interface InboxPage {
   items: InboxItem[];

@@ -169,6 +169,7 @@ describe('alerts', () => {
     if (state === 'closed') cleanup();
     act(() => tapAlert(phone.alerts[0]));
     if (state === 'closed') await openApp();
+    await pass(10);
     expect(await screen.findByRole('heading', { name: series.name })).toBeVisible();
     expect(item.read).toBe(true);
     expect(phone.lastAlertResponse).toBeNull();

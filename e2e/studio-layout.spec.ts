@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { clip } from '../backend/testing/clips';
 import { draftSeries } from '../backend/testing/publishing';
 import { shownText } from './support/browsing';
 import { expect, test } from './support/fixtures';
 import { layoutFaults } from './support/layout-audit';
 import { button } from './support/sign-in';
-import { creatorOn, field, openFromProfile, openReviewQueue } from './support/studio';
+import { chooseFile, creatorOn, field, openFromProfile, openReviewQueue } from './support/studio';
 
 const LONG = 'बारिश की आख़िरी चिट्ठी and The Billionaire’s Forgotten Bride';
 const product = { title: LONG, linkUrl: `https://shop.example.com/p/${'a1b2c3d4'.repeat(12)}` };
@@ -49,6 +50,13 @@ test('creator and review screens fit small phones, with labelled, thumb-sized co
   await named(page).tap();
   await expect(button(page, 'Replace video')).toBeVisible();
   await audit(page, 'episode');
+  await page.route('**/uploads/*', (route) => route.abort());
+  await chooseFile(page, 'Replace video', await clip());
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await audit(page, 'replace');
+  await button(page, 'Replace').tap();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await audit(page, 'upload-failed');
   await button(page, 'Add cue').tap();
   await field(page, 'Start time').fill('2');
   await audit(page, 'cue');

@@ -5,7 +5,6 @@ import { FlatList } from 'react-native';
 
 import { request } from '@/api/client';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { ButtonPair } from '@/components/button-pair';
 import { ErrorText } from '@/components/error-text';
 import { FormField } from '@/components/form-field';

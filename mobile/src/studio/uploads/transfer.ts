@@ -67,8 +67,7 @@ export function transfer({ uploadUrl, video, signal, onAccepted }: Transfer) {
       if (!ended) stall = setTimeout(interrupt, STALL_MS);
     }
 
-    // tus only hands the file to our reader, whatever its types say.
-    const upload = new Upload(video as unknown as Blob, {
+    const upload = new Upload(video, {
       uploadUrl,
       chunkSize: CHUNK_BYTES,
       // Its own reader would load the whole file into memory.

@@ -86,9 +86,9 @@ const goodCalls: Record<RouteName, (world: World) => object | Promise<object>> =
   }),
   deleteSeries: ({ series }) => idOf(series),
   submitSeries: ({ series }) => idOf(series),
-  createEpisode: ({ series }) => ({ ...idOf(series), body: { number: 2, title: 'Next' } }),
+  createEpisode: ({ series }) => ({ ...idOf(series), body: { number: 102, title: 'Next' } }),
   getEpisode: ({ episode }) => idOf(episode),
-  changeEpisode: ({ episode }) => ({ ...idOf(episode), body: { number: 3, title: 'Renamed' } }),
+  changeEpisode: ({ episode }) => ({ ...idOf(episode), body: { number: 103, title: 'Renamed' } }),
   deleteEpisode: ({ episode }) => idOf(episode),
   startUpload: ({ episode }) => ({ ...idOf(episode), body: VIDEO }),
   uploadImage: async () => ({

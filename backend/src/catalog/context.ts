@@ -18,6 +18,16 @@ export const contextOf = (
   { caller, origin }: Asker,
 ): Context => ({ db, settings, secrets, caller, origin });
 
+/** A frequent query, built once for each database so that no request pays to write and plan it. */
+export function builtOnce<Query>(build: (source: Pick<Context, 'db' | 'settings'>) => Query) {
+  const built = new WeakMap<Db, Query>();
+  return (context: Context): Query => {
+    const query = built.get(context.db) ?? build(context);
+    built.set(context.db, query);
+    return query;
+  };
+}
+
 /** Runs work in a transaction that cannot overlap the deletion of the caller's account. */
 export const writing =
   (services: Services) =>

@@ -4,24 +4,47 @@ import { and, eq, exists, or, sql } from 'drizzle-orm';
 import { cues, episodes, products, series } from '../studio/tables';
 import { favorites } from '../watching/tables';
 import { type EpisodeFields, episodeJson, toEpisode, toProduct } from './episode-replies';
-import type { Context } from './context';
+import { builtOnce, type Context } from './context';
 import { seriesColumns, toSeries } from './series-replies';
 import { visibleTo } from './visibility';
 
-export async function readSeries(context: Context, id: string): Promise<SeriesDetail> {
-  const { db, settings, caller } = context;
-  const [row] = await db
+const asked = {
+  id: sql.placeholder('id'),
+  userId: sql.placeholder('userId'),
+  role: sql.placeholder('role'),
+};
+
+const seriesQuery = builtOnce(({ db, settings }) =>
+  db
     .select({
       ...seriesColumns,
       favorite: favorites.favorite,
       favoriteUpdatedAt: favorites.updatedAt,
       episodes: sql<EpisodeFields[] | null>`(
-        select json_agg(${episodeJson(caller.userId)} order by episodes.number)
+        select json_agg(${episodeJson(asked.userId)} order by episodes.number)
         from episodes where episodes.series_id = series.id)`,
     })
     .from(series)
-    .leftJoin(favorites, and(eq(favorites.seriesId, id), eq(favorites.userId, caller.userId)))
-    .where(and(eq(series.id, id), visibleTo(settings, caller)));
+    .leftJoin(favorites, and(eq(favorites.seriesId, series.id), eq(favorites.userId, asked.userId)))
+    .where(and(eq(series.id, asked.id), visibleTo(settings, asked)))
+    .prepare('read_series'),
+);
+
+const episodeQuery = builtOnce(({ db, settings }) =>
+  db
+    .select({
+      status: series.status,
+      creatorId: series.creatorId,
+      episode: episodeJson(asked.userId),
+    })
+    .from(episodes)
+    .innerJoin(series, eq(series.id, episodes.seriesId))
+    .where(and(eq(episodes.id, asked.id), visibleTo(settings, asked)))
+    .prepare('read_episode'),
+);
+
+export async function readSeries(context: Context, id: string): Promise<SeriesDetail> {
+  const [row] = await seriesQuery(context).execute({ id, ...context.caller });
   if (!row) throw new Refusal('not_found');
   return {
     ...toSeries(context, row),
@@ -32,16 +55,7 @@ export async function readSeries(context: Context, id: string): Promise<SeriesDe
 }
 
 export async function readEpisode(context: Context, id: string): Promise<Episode> {
-  const { db, settings, caller } = context;
-  const [row] = await db
-    .select({
-      status: series.status,
-      creatorId: series.creatorId,
-      episode: episodeJson(caller.userId),
-    })
-    .from(episodes)
-    .innerJoin(series, eq(series.id, episodes.seriesId))
-    .where(and(eq(episodes.id, id), visibleTo(settings, caller)));
+  const [row] = await episodeQuery(context).execute({ id, ...context.caller });
   if (!row) throw new Refusal('not_found');
   return toEpisode(context, row, row.episode);
 }

@@ -5,7 +5,7 @@ import {
   type Progress,
   videoFailureMessages,
 } from '@microdrama/contract';
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { imageUrl, videoUrls } from '../media/urls';
 import type { EpisodeRow, SeriesRow } from '../studio/edits';
@@ -24,7 +24,9 @@ export interface EpisodeFields extends Omit<EpisodeRow, 'createdAt'> {
  * The `episodes` row in scope, with its cues and the user's progress. Read in the statement that
  * checks the series' status, it can never hold an edit that a reviewer has not seen.
  */
-export const episodeJson = (userId: string): SQL<EpisodeFields> => sql`json_build_object(
+export const episodeJson = (
+  userId: string | Placeholder,
+): SQL<EpisodeFields> => sql`json_build_object(
   'id', episodes.id, 'seriesId', episodes.series_id, 'number', episodes.number,
   'title', episodes.title, 'videoAssetId', episodes.video_asset_id,
   'durationMs', episodes.duration_ms, 'width', episodes.width, 'height', episodes.height,

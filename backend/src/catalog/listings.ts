@@ -3,23 +3,28 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { keyset, pageOf } from '../platform/database/paging';
 import { series } from '../studio/tables';
-import type { Context } from './context';
+import { builtOnce, type Context } from './context';
 import { cardColumns, toCard } from './series-replies';
 import { inCatalog } from './visibility';
 
 export const SERIES_PER_ROW = 20;
 
-export async function readCatalog(context: Context): Promise<Catalog> {
+const catalogQuery = builtOnce(({ db, settings }) => {
   const newestOfEachGenre = sql`array(
     select newest.id from unnest(enum_range(null::genre)) as wanted(genre), lateral (
-      select id from series where series.genre = wanted.genre and ${inCatalog(context.settings)}
-      order by approved_at desc, id desc limit ${SERIES_PER_ROW}
+      select id from series where series.genre = wanted.genre and ${inCatalog(settings)}
+      order by approved_at desc, id desc limit ${sql.raw(String(SERIES_PER_ROW))}
     ) newest)`;
-  const found = await context.db
+  return db
     .select(cardColumns)
     .from(series)
     .where(sql`${series.id} = any(${newestOfEachGenre})`)
-    .orderBy(desc(series.approvedAt), desc(series.id));
+    .orderBy(desc(series.approvedAt), desc(series.id))
+    .prepare('read_catalog');
+});
+
+export async function readCatalog(context: Context): Promise<Catalog> {
+  const found = await catalogQuery(context).execute();
   const rows = genres.map((genre) => ({
     genre,
     items: found.filter((row) => row.genre === genre).map((row) => toCard(context, row)),

@@ -1,6 +1,5 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 
-import type { Caller } from '../platform/http/caller';
 import type { Settings } from '../platform/settings';
 import { series } from '../studio/tables';
 
@@ -13,10 +12,8 @@ export const inCatalog = (settings: Mode): SQL =>
   sql`(${series.status} = 'approved' and ${served(settings)})`;
 
 /** The catalog, the caller's own series and, for a reviewer, all that is not a draft. */
-export function visibleTo(settings: Mode, caller: Pick<Caller, 'userId' | 'role'>): SQL {
-  const shown =
-    caller.role === 'reviewer'
-      ? sql`(${series.status} <> 'draft' and ${served(settings)})`
-      : inCatalog(settings);
-  return sql`(${shown} or ${series.creatorId} = ${caller.userId})`;
-}
+export const visibleTo = (
+  settings: Mode,
+  { userId, role }: Record<'userId' | 'role', string | Placeholder>,
+): SQL => sql`(${inCatalog(settings)} or ${series.creatorId} = ${userId}
+  or (${role}::text = 'reviewer' and ${series.status} <> 'draft' and ${served(settings)}))`;

@@ -77,7 +77,7 @@ export function eventWriter(services: Services) {
           named_episode_id: item.episodeId,
           cue_id: item.type === 'cue_click' ? item.cueId : null,
           at,
-          day: kolkataDay(at),
+          day: kolkataDay(new Date(at)),
         };
       }),
     );

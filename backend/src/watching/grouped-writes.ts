@@ -52,7 +52,8 @@ export const COUNTS_FOR_SERIES = `(series.status = 'approved' or (
   series.approved_at is not null and series.creator_id <> item.user_id and not item.reviews))`;
 
 /** A device's time, unless it lies in the future, where it would outrank every later write. */
-export const clampedTime = (at: string): Date => new Date(Math.min(Date.parse(at), Date.now()));
+export const clampedTime = (at: string): string =>
+  Date.parse(at) <= Date.now() ? at : new Date().toISOString();
 
 /**
  * Stores viewers' batches with one statement and one commit for all that arrived during the last.
@@ -83,7 +84,7 @@ export function groupedWrites(
 
   async function store(group: Waiting[]): Promise<void> {
     const sent = group.flatMap(({ items }, place) =>
-      items.map((item) => ({ ...item, n: place + 1 })),
+      items.map((item) => ({ n: place + 1, ...item })),
     );
     const sessionIds = group.map(({ sessionId }) => sessionId);
     const values = [JSON.stringify(sessionIds), reviewerPhones, JSON.stringify(sent)];
@@ -124,6 +125,7 @@ export function latestOfEach<Write extends { updatedAt: string }>(
   writes: Write[],
   keyOf: (write: Write) => string,
 ): Write[] {
+  if (writes.length === 1) return writes;
   const latest = new Map<string, Write>();
   for (const write of writes)
     latest.set(keyOf(write), latestWrite(latest.get(keyOf(write)) ?? null, write));

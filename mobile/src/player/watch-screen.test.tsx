@@ -195,3 +195,13 @@ it('releases its players and forgets the speed when the user goes', async () => 
   expect(livePlayers()).toEqual([]);
   expect([...phone.storage.values()].join()).not.toContain('speed');
 });
+
+it.each(['swipe', 'scrub'])(
+  'runs the %s on the UI thread, also once React Compiler has been over it',
+  async (id) => {
+    await watch();
+    const { onStart, onUpdate, onEnd } = getByGestureTestId(id).handlers;
+    for (const handler of [onStart, onUpdate, onEnd])
+      expect(handler).toHaveProperty('__workletHash');
+  },
+);

@@ -128,7 +128,9 @@ export class Session<E extends Engine> {
   }
 
   private advance(): void {
-    if (this.neighbour(1)) this.step(1);
+    const next = this.neighbour(1);
+    // A cut on the same page: a slide would put a gap in the story.
+    if (next) this.show(next.id);
     else this.finished = this.listed;
   }
 

@@ -52,7 +52,7 @@ export function usePaging() {
     .activeOffsetY([-10, 10])
     .onStart(() => grip.set({ page: target.get(), lag: offset.get() - target.get() }))
     .onUpdate(({ translationY }) => {
-      // An episode that ends under the finger has turned the page already.
+      // Something else has turned the page under the finger.
       if (grip.get().page !== target.get()) return;
       offset.set(target.get() + grip.get().lag + followed(-translationY / height, reach()));
     })

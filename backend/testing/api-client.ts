@@ -39,11 +39,14 @@ export class ApiClient {
   async send<Name extends RouteName>(name: Name, call?: Call<Name>) {
     const spec: RouteSpec = routes[name];
     const type = call?.file?.type ?? (call?.body === undefined ? undefined : 'application/json');
-    const response = await fetch(this.backend.url + routePath(name, call), {
-      method: spec.method,
-      headers: { ...this.authorization, ...(type && { 'content-type': type }) },
-      body: call?.file ? Buffer.from(call.file.bytes) : JSON.stringify(call?.body),
-    });
+    const response = await fetch(
+      this.backend.url + routePath(name, call as Parameters<typeof routePath>[1]),
+      {
+        method: spec.method,
+        headers: { ...this.authorization, ...(type && { 'content-type': type }) },
+        body: call?.file ? Buffer.from(call.file.bytes) : JSON.stringify(call?.body),
+      },
+    );
     const text = await response.text();
     const body = text ? JSON.parse(text) : undefined;
     const { status, ok, headers } = response;

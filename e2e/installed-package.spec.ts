@@ -23,7 +23,8 @@ const npm = async (cwd, ...args) =>
   (await promisify(execFile)('npm', args, { cwd, env, maxBuffer: 1e8 })).stdout.trim();
 
 const origins = {
-  tarball: async (dir) => join(dir, await npm(root, 'pack', '--pack-destination', dir)),
+  tarball: async (dir) =>
+    join(dir, (await npm(root, 'pack', '--pack-destination', dir)).split('\n').at(-1)),
   'git URL': async () => `git+${pathToFileURL(root).href.replace(/\/$/, '')}`,
 };
 

@@ -81,15 +81,13 @@ test('a cue uses only its creator’s products, and needs a ready video', async 
 test('a full episode takes no more cues, though its own can still move', async () => {
   const made = await draft();
   const ids = { episodeId: made.episode.id, productId: made.product.id };
-  await db
-    .insert(cues)
-    .values(
-      Array.from({ length: limits.cuesPerEpisode - 1 }, (_, ms) => ({
-        ...ids,
-        startMs: ms,
-        endMs: ms + 1,
-      })),
-    );
+  await db.insert(cues).values(
+    Array.from({ length: limits.cuesPerEpisode - 1 }, (_, ms) => ({
+      ...ids,
+      startMs: ms,
+      endMs: ms + 1,
+    })),
+  );
   expect(outcome(await addCue(made, 40, 5))).toBe('too_many_cues');
   const moved = await made.creator.call('changeCue', { ...idOf(made.cue), body: { startSec: 40 } });
   expect(moved.startSec).toBe(40);

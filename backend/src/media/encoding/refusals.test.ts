@@ -139,12 +139,12 @@ test.each(['sound.aac', 'poster.jpg', '136p-init.mp4', '136p-1.m4s', 'master.m3u
 test('stopping it in mid-encode gives the reason, and no video', async () => {
   const [outputDir, stop, reason] = [newPath(), new AbortController(), new Error('Deleted')];
   await mkdir(outputDir);
-  const input = await record(lavfi('color=s=640x360:r=1:d=600'));
+  const input = await record(lavfi('color=s=640x360:r=1:d=120'));
   const outcome = encodeVideo({ input, outputDir, signal: stop.signal }).catch((error) => error);
   await until('a segment is written', async () =>
     (await readdir(outputDir)).includes('360p-0.m4s'),
   );
   stop.abort(reason);
   expect(await outcome).toBe(reason);
-  expect(await readdir(outputDir)).not.toContain('360p-599.m4s');
+  expect(await readdir(outputDir)).not.toContain('360p-119.m4s');
 });

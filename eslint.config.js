@@ -113,6 +113,7 @@ export default defineConfig(
     ignores: [...TESTS, 'mobile/src/locales/**', 'mobile/src/theme.ts'],
     rules: { 'no-restricted-syntax': ['error', ...literalCopy, rawColour] },
   },
+  { files: ['bench/playback/observer.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['mobile/testing/**', 'mobile/**/*.test.{ts,tsx}'],
     languageOptions: { globals: globals.jest },

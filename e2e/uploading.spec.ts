@@ -34,13 +34,18 @@ async function twoChunkClip() {
 async function breakSecondChunk(page: Page, how: 'hold' | 'cut') {
   const delivered: number[] = [];
   let broken = true;
+  // The bar shows bytes sent; only the next request shows that the server has them all.
+  const secondChunk = page.waitForRequest(
+    (request) => Number(request.headers()['upload-offset']) > 0,
+    READY,
+  );
   await page.route('**/uploads/*', (route) => {
     const offset = route.request().headers()['upload-offset'];
     if (broken && Number(offset) > 0) return how === 'cut' ? route.abort() : undefined;
     if (offset) delivered.push(Number(offset));
     return route.continue();
   });
-  return { delivered, mend: () => (broken = false) };
+  return { delivered, secondChunk, mend: () => (broken = false) };
 }
 
 test('an upload pauses offline, and goes on from the same byte on another screen', async ({
@@ -49,8 +54,9 @@ test('an upload pauses offline, and goes on from the same byte on another screen
   server,
 }) => {
   await openDraft(page, server);
-  const { delivered, mend } = await breakSecondChunk(page, 'hold');
+  const { delivered, secondChunk, mend } = await breakSecondChunk(page, 'hold');
   await addEpisode(page, 'Pilot', await twoChunkClip());
+  await secondChunk;
   await expect(shownText(page, 'Uploading 66%')).toBeVisible();
   await context.setOffline(true);
   await expect(shownText(page, /^Paused at 66%/)).toBeVisible();
@@ -79,9 +85,10 @@ test('after a reload, Retry asks for the file and sends only the rest', async ({
   server,
 }) => {
   await openDraft(page, server);
-  const { delivered, mend } = await breakSecondChunk(page, 'hold');
+  const { delivered, secondChunk, mend } = await breakSecondChunk(page, 'hold');
   const path = await twoChunkClip();
   await addEpisode(page, 'Pilot', path);
+  await secondChunk;
   await expect(shownText(page, 'Uploading 66%')).toBeVisible();
 
   await page.reload();

@@ -6,9 +6,15 @@ import { failureCode } from '../database/failures';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 
+/**
+ * A busy Node accepts one connection for each turn of its loop, so a crowd that connects at once
+ * overflows its usual 511. The system cuts this to its own limit.
+ */
+const WAITING_CONNECTIONS = 65_535;
+
 /** Gives the origin at which this machine reaches the server. */
 export async function listen(app: FastifyInstance, { host, port, tls }: Settings): Promise<string> {
-  await app.listen({ host, port }).catch((error: unknown) => {
+  await app.listen({ host, port, backlog: WAITING_CONNECTIONS }).catch((error: unknown) => {
     const badHost = `HOST ${host} is not an address of this machine`;
     const problems: Record<string, string> = {
       EADDRINUSE: `Port ${port} is in use. Stop the program that has it, or set PORT`,

@@ -1,4 +1,4 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { latestWrite, limits, Refusal } from '@microdrama/contract';
 
@@ -8,6 +8,9 @@ import type { Services } from '../platform/services';
 
 const REQUESTS_PER_GROUP = 200;
 const ITEMS_PER_GROUP = 1000;
+/** This many waiting requests go beside a running group, so the database works while Node parses. */
+const CROWD = 24;
+const GROUPS_AT_ONCE = 3;
 const LOCKED_WAIT_MS = 100;
 
 export interface GroupedStatement {
@@ -70,7 +73,7 @@ export function groupedWrites(
   const statement = { name: grouped.name, text: groupSql(grouped) };
   const reviewerPhones = [...settings.reviewerPhones];
   const queue: Waiting[] = [];
-  let draining = false;
+  let running = 0;
 
   function nextGroup(): Waiting[] {
     let items = 0;
@@ -97,17 +100,21 @@ export function groupedWrites(
     }
   }
 
-  async function drain(): Promise<void> {
-    draining = true;
-    await setImmediate();
-    while (queue.length > 0) await store(nextGroup());
-    draining = false;
+  function dispatch(): void {
+    while (running < GROUPS_AT_ONCE && queue.length >= (running === 0 ? 1 : CROWD)) {
+      running += 1;
+      void store(nextGroup()).then(() => {
+        running -= 1;
+        dispatch();
+      });
+    }
   }
 
   const attempt = (sessionId: string, items: object[]) =>
     new Promise<boolean>((resolve, reject) => {
       queue.push({ sessionId, items, resolve, reject });
-      if (!draining) void drain();
+      if (queue.length >= CROWD) dispatch();
+      else if (queue.length === 1) setImmediate(dispatch);
     });
 
   return async (caller: Claims, items: object[]): Promise<void> => {

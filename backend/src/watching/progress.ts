@@ -4,7 +4,7 @@ import type { Claims } from '../platform/http/caller';
 import type { Services } from '../platform/services';
 import { clampedTime, COUNTS_FOR_SERIES, groupedWrites, latestOfEach } from './grouped-writes';
 
-// Rows are written in key order, so that two servers' groups cannot deadlock.
+// Rows are written in key order, so that two groups cannot deadlock.
 const steps = `
   target as (
     select item.*, episode.* from item left join lateral (

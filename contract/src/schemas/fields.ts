@@ -15,11 +15,15 @@ function uncoerced<Schema extends yup.Schema>(schema: Schema): Schema {
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-export const text = (tidy: (typed: string) => string | null = (typed) => typed) =>
+type Tidy = (typed: string) => string | null;
+
+const tidied = (tidy: Tidy) =>
   uncoerced(yup.string())
     .transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value))
-    .typeError('invalid')
-    .test('storable', 'invalid', (value) => value == null || isStorable(value));
+    .typeError('invalid');
+
+export const text = (tidy: Tidy = (typed) => typed) =>
+  tidied(tidy).test('storable', 'invalid', (value) => value == null || isStorable(value));
 
 export const number = () =>
   uncoerced(yup.number())
@@ -31,16 +35,18 @@ export const flag = () => uncoerced(yup.boolean()).typeError('invalid');
 export const choice = <T extends string>(options: readonly T[]) => text().oneOf(options, 'invalid');
 
 /** An object of just these fields. Other keys are dropped: `constructor` makes yup throw. */
-export const record = <Shape extends yup.ObjectShape>(fields: Shape) =>
-  yup
+export function record<Shape extends yup.ObjectShape>(fields: Shape) {
+  const known = (key: string) => Object.hasOwn(fields, key);
+  return yup
     .object(fields)
     .transform((value: unknown) =>
-      isRecord(value)
-        ? Object.fromEntries(Object.entries(value).filter(([key]) => Object.hasOwn(fields, key)))
+      isRecord(value) && !Object.keys(value).every(known)
+        ? Object.fromEntries(Object.entries(value).filter(([key]) => known(key)))
         : value,
     )
     .typeError('invalid')
     .nonNullable('invalid');
+}
 
 export const batch = <T>(item: yup.ISchema<T>) =>
   yup
@@ -55,16 +61,18 @@ export const batch = <T>(item: yup.ISchema<T>) =>
 
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-export const id = () => text((typed) => typed.toLowerCase()).matches(UUID, 'invalid');
+export const id = () => tidied((typed) => typed.toLowerCase()).matches(UUID, 'invalid');
 
 const ISO_TIME =
   /^(?:19[7-9]|[2-8]\d\d)\d-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d:\d\d)$/;
 
+function inUtc(typed: string): string {
+  const ms = ISO_TIME.test(typed) ? Date.parse(typed) : NaN;
+  return ms >= 0 ? new Date(ms).toISOString() : '';
+}
+
 /** An ISO 8601 time with a zone, given back in UTC with milliseconds. */
-export const time = () =>
-  text((typed) =>
-    ISO_TIME.test(typed) && Date.parse(typed) >= 0 ? new Date(typed).toISOString() : '',
-  ).matches(ISO_TIME, 'invalid');
+export const time = () => tidied(inUtc).matches(ISO_TIME, 'invalid');
 
 export const maxCharacters = (max: number, code: ErrorCode) => ({
   name: 'max',

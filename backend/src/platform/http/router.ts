@@ -82,10 +82,10 @@ export function router(app: FastifyInstance, { auth, settings }: Services) {
           throw refusal;
         }
         const origin = publicOrigin(settings, request);
-        const result = await handler({ ...input, caller, origin, request, reply } as Call<
-          Name,
-          Who
-        >);
+        // Spreading `input` here would cost a twentieth of a progress write.
+        const { params, query, body } = input;
+        const call = { params, query, body, caller, origin, request, reply };
+        const result = await handler(call as Call<Name, Who>);
         reply.code(spec.reply ? (spec.creates ? 201 : 200) : 204);
         reply.header('cache-control', 'no-store');
         return spec.reply ? result : reply.send();

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 
-import { buildWeb } from './setup/builds.js';
+import { buildCommand, buildWeb } from './setup/builds.js';
 import { installPackages } from './setup/packages.js';
 import { installPrograms } from './setup/programs.js';
 import { root } from './setup/shell.js';
@@ -12,6 +12,7 @@ const [tool = '', ...args] = process.argv.slice(2);
 installPrograms(['ffmpeg', 'postgres', 'chromium']);
 installPackages();
 buildWeb();
+await buildCommand();
 
 const { status } = spawnSync(join(root, 'node_modules/.bin/tsx'), [join(root, tool), ...args], {
   // Paths among the arguments are relative to where npm was called.

@@ -10,6 +10,8 @@ import { startSmsInbox } from './sms-inbox';
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
 const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'backend/src/cli.ts'];
+/** The command as it ships, for benchmarks. */
+export const AS_BUILT = [process.execPath, 'backend/dist/cli.js'];
 
 // A developer's own settings must never point a test at real data.
 const SETTING = /^(PORT|HOST|PUBLIC_URL|DATA_DIR|DATABASE_URL|S3_.*|SMS_.*|TLS_.*|TRUST_PROXY)$/;

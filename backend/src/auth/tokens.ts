@@ -2,6 +2,7 @@ import { Refusal, type Tokens } from '@microdrama/contract';
 import { compactVerify, SignJWT } from 'jose';
 
 import type { Claims } from '../platform/http/caller';
+import type { Secrets } from '../platform/secrets';
 
 const LIFETIME_SEC = { access: 15 * 60, refresh: 180 * 24 * 3600 };
 
@@ -23,7 +24,7 @@ interface Payload {
   exp: number;
 }
 
-export async function issueTokens(secret: Buffer, session: Session): Promise<Tokens> {
+export async function issueTokens(secret: Secrets['tokens'], session: Session): Promise<Tokens> {
   const sign = (kind: Kind) =>
     new SignJWT({
       aud: kind,
@@ -40,7 +41,7 @@ export async function issueTokens(secret: Buffer, session: Session): Promise<Tok
 
 /** Checks the signature but not the expiry: an expired token must still learn of a deletion. */
 export async function readToken(
-  secret: Buffer,
+  secret: Secrets['tokens'],
   kind: Kind,
   token: string,
 ): Promise<Claims & { generation: number }> {

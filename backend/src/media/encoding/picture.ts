@@ -8,7 +8,8 @@ import { SOUND_FILE } from './sound';
 import type { Source, Timeline } from './source';
 import { UnusableVideo } from './unusable-video';
 
-const POSTER_SHORT_SIDE = 540;
+/** Lists show a dozen posters at once, on the link that the first segment is loading through. */
+const POSTER_SHORT_SIDE = 240;
 const INTERLACED = ['tt', 'bb', 'tb', 'bt'];
 
 /** Reads an input with no thread of its own. On one, the sound falls behind and pictures pile up. */

@@ -79,18 +79,25 @@ test('Home preloads the first card at its position, and the tap shows that very 
   await expect(page.getByRole('heading', { name: 'EP 1 / 2' })).toBeVisible();
 });
 
-test('a screen preloads under 500 KB of heavy footage', async ({ page, server }) => {
+test('a screen preloads under 500 KB of heavy footage, on the starting rung', async ({
+  page,
+  server,
+}) => {
   const file = await footage({ seconds: 8, width: 720, height: 1280 });
   const heavy = (await publishSeries(server, { episodes: [{ file }] })).series;
   await viewerOn(page, server);
   await page.goto(`${server.url}/app/series/${heavy.id}`, { waitUntil: 'networkidle' });
   await preloadedAt(page, 0);
   await page.waitForLoadState('networkidle');
-  const bytes = await page.evaluate(() =>
+  const fetched = await page.evaluate(() =>
     (performance.getEntriesByType('resource') as PerformanceResourceTiming[])
-      .filter(({ name }) => /\.(m3u8|mp4|m4s)$/.test(name))
-      .reduce((sum, { transferSize }) => sum + transferSize, 0),
+      .filter(({ name }) => /\.(m3u8|mp4|m4s|jpg)$/.test(name))
+      .map(({ name, transferSize }) => ({ file: name.split('/').at(-1), transferSize })),
   );
+  const bytes = fetched.reduce((sum, { transferSize }) => sum + transferSize, 0);
+  expect(fetched.map(({ file }) => file)).toContain('360p-0.m4s');
+  // Series Detail lists a dozen posters beside the preload.
+  expect(fetched.find(({ file }) => file === 'poster.jpg')?.transferSize).toBeLessThan(12_000);
   expect(bytes).toBeGreaterThan(50_000);
   expect(bytes).toBeLessThan(500_000);
 });

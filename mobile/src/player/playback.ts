@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { request } from '@/api/client';
 import { clock } from '@/api/connection';
 import { failureCode } from '@/api/failure';
-import { isOnline } from '@/api/query-client';
+import { isOnline } from '@/api/use-online';
 import { registerUserData } from '@/storage/user-data';
 import { createUserStore } from '@/storage/user-store';
 import { checkpointProgress, recordEvent, saveProgress } from '@/sync/writes';

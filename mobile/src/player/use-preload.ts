@@ -2,7 +2,7 @@ import { type Episode, resumePosition } from '@microdrama/contract';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useOnline } from '@/api/query-client';
+import { useOnline } from '@/api/use-online';
 
 import { isPlayable, videoKey } from './core/playable';
 import { playback } from './playback';

@@ -103,7 +103,7 @@ export class MeteredStream {
     const affordable = hls.levels.filter(
       (level) => (level.maxBitrate * this.segmentSec) / 8 <= this.bytesLeft,
     ).length;
-    const rung = Math.max(hls.loadLevel, 0);
+    const rung = hls.loadLevel < 0 ? hls.firstLevel : hls.loadLevel;
     // A capped preload stays on its first rung: a step up would buy less time with its bytes.
     hls.autoLevelCapping = this.bytesLeft === Infinity ? -1 : Math.min(rung, affordable - 1);
     const may = affordable > 0 && this.aheadSec > 0;

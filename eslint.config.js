@@ -28,7 +28,7 @@ const zones = [
   only('mobile/src', 'api', ['storage', ...look]),
   only('mobile/src', 'sync', data),
   only('mobile/src', 'locales', []),
-  only('mobile/src', 'components', look),
+  only('mobile/src', 'components', [...look, 'api/failure.ts', 'api/use-online.ts']),
   only('mobile/src', 'pickers', belowFeatures),
   only('mobile/src', 'player', belowFeatures),
   only('mobile/src', 'inbox', belowFeatures),

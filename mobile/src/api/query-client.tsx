@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { type PropsWithChildren, useEffect, useSyncExternalStore } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 
 import { registerUserData } from '@/storage/user-data';
 
@@ -70,9 +70,3 @@ export function QueryProvider({ children }: PropsWithChildren) {
   }, []);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
-
-const subscribeToOnline = (onChange: () => void) => onlineManager.subscribe(onChange);
-
-export const isOnline = (): boolean => onlineManager.isOnline();
-
-export const useOnline = (): boolean => useSyncExternalStore(subscribeToOnline, isOnline);

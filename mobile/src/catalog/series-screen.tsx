@@ -14,7 +14,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { PageFrame } from '@/components/page-frame';
 import { isGone, QueryFallback, type QueryStatus, StaleBanner } from '@/components/query-states';
-import { useOnline } from '@/components/use-online';
+import { useOnline } from '@/api/use-online';
 import { t } from '@/i18n';
 import { openPlayer } from '@/player/open-player';
 import { usePreload } from '@/player/use-preload';

@@ -2,6 +2,8 @@ import { productInput, Refusal } from '@microdrama/contract';
 import { router, Stack } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 
+import { RequestFailure } from '@/api/failure';
+
 import { button, pass, press, type } from '../../testing/app';
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -87,7 +89,7 @@ test('a save gets tidied input, cannot be sent twice, and leaves without a quest
 test.each([
   [new Refusal('too_long', { field: 'title' }), 'This is too long'],
   [new Refusal('foreign_image', { field: 'notInTheForm' }), 'Use an image that you uploaded'],
-  [{ code: 'offline' }, "You're offline"],
+  [new RequestFailure('offline'), "You're offline"],
   [
     new Refusal('needs_episode', { reasons: ['needs_episode', 'needs_genre'] }),
     'Add at least one ready episode\nChoose a genre',

@@ -4,6 +4,8 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { RequestFailure } from '@/api/failure';
+
 import { pass, press } from '../../testing/app';
 import { AppText } from './app-text';
 import { BottomSheet } from './bottom-sheet';
@@ -83,7 +85,7 @@ test('a toast replaces the last one and has its own full time', async () => {
   show(<ToastHost />);
   act(() => toast('Saved'));
   await pass(3000);
-  act(() => toastFailure({ code: 'offline' }));
+  act(() => toastFailure(new RequestFailure('offline')));
   await pass(3000);
   expect(screen.queryByText('Saved')).toBeNull();
   expect(screen.getByText("You're offline")).toBeOnTheScreen();

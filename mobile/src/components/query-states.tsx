@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
+import { failureCode } from '@/api/failure';
+import { useOnline } from '@/api/use-online';
 import { t } from '@/i18n';
 import { colors, sizes, space } from '@/theme';
 
 import { AppText } from './app-text';
-import { failureCode, failureMessage } from './failure';
+import { failureMessage } from './failure';
 import { Icon } from './icon';
 import { goBack } from './navigation';
 import { NoticeCard, type NoticeCardProps } from './notice-card';
 import { Tappable } from './tappable';
-import { useOnline } from './use-online';
 
 /** The part of a react-query result that these read. */
 export interface QueryStatus {

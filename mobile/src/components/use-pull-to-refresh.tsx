@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { useOnline } from '@/api/use-online';
 import { colors } from '@/theme';
-
-import { useOnline } from './use-online';
 
 /** A list's `refreshControl`. It spins for a pull only, never for a refetch in the background. */
 export function usePullToRefresh(refetch: () => unknown) {

@@ -1,4 +1,4 @@
-import { isOnline } from '@/api/query-client';
+import { isOnline } from '@/api/use-online';
 import { IconButton } from '@/components/icon-button';
 import { NoticeCard } from '@/components/notice-card';
 import { PageFrame } from '@/components/page-frame';

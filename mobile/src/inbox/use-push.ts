@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { queryClient } from '@/api/query-client';
-import { useOnline } from '@/components/use-online';
+import { useOnline } from '@/api/use-online';
 import { seriesQuery } from '@/sync/series';
 
 import { sendReads, useInbox } from './inbox-query';

@@ -3,11 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { request } from '@/api/client';
+import { failureCode } from '@/api/failure';
 import { BottomSheet } from '@/components/bottom-sheet';
 import { Button } from '@/components/button';
 import { ButtonPair } from '@/components/button-pair';
 import { ErrorText } from '@/components/error-text';
-import { failureCode, failureMessage } from '@/components/failure';
+import { failureMessage } from '@/components/failure';
 import { FormField } from '@/components/form-field';
 import { toast } from '@/components/toast';
 import { useCheckedForm } from '@/components/use-checked-form';

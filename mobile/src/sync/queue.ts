@@ -1,6 +1,6 @@
 import { request } from '@/api/client';
 import { clock } from '@/api/connection';
-import { isOnline } from '@/api/query-client';
+import { isOnline } from '@/api/use-online';
 import { useSession } from '@/api/session';
 import { registerUserData } from '@/storage/user-data';
 import { createUserStore } from '@/storage/user-store';

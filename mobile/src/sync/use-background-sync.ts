@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useOnline } from '@/api/query-client';
+import { useOnline } from '@/api/use-online';
 import { useSession } from '@/api/session';
 
 import { sendQueue } from './queue';

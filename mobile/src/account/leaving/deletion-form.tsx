@@ -11,7 +11,7 @@ import { failureMessage } from '@/components/failure';
 import { PageFrame } from '@/components/page-frame';
 import { TextField } from '@/components/text-field';
 import { useBrowserBack } from '@/components/use-browser-back';
-import { useOnline } from '@/components/use-online';
+import { useOnline } from '@/api/use-online';
 import { t } from '@/i18n';
 
 import { deleteAccount, type Setback } from './delete-account';

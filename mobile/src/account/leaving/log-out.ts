@@ -1,5 +1,5 @@
 import { request } from '@/api/client';
-import { isOnline } from '@/api/query-client';
+import { isOnline } from '@/api/use-online';
 import { endSession, useSession } from '@/api/session';
 import { confirm } from '@/components/confirm';
 import { t } from '@/i18n';

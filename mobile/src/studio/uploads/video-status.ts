@@ -1,6 +1,6 @@
 import type { Episode } from '@microdrama/contract';
 
-import { useOnline } from '@/components/use-online';
+import { useOnline } from '@/api/use-online';
 import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 

@@ -8,14 +8,18 @@ import { announce, root } from './setup/shell.js';
 
 installPackages();
 
+const require = createRequire(import.meta.url);
+// The library that Expo uses for its QR code, so that both name the same address. It has no ES module.
+/** @type {typeof import('lan-network')} */
+const { lanNetwork } = require('lan-network');
+
 /** @type {import('node:child_process').ChildProcess[]} */
 const children = [];
 let apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 if (!apiUrl) {
   await buildCommand();
-  // The library that Expo uses for its QR code, so that both name the same address.
-  const { address } = await (await import('lan-network')).lanNetwork();
+  const { address } = await lanNetwork();
   apiUrl = `http://${address}:${process.env.PORT ?? '4000'}`;
   announce(`Starting the stand-in at ${apiUrl}`);
   children.push(
@@ -28,7 +32,7 @@ if (!apiUrl) {
 }
 
 announce('Starting Expo. Scan its QR code with a phone on the same network');
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+const expoCli = require.resolve('expo/bin/cli');
 children.push(
   spawn(process.execPath, [expoCli, 'start', ...process.argv.slice(2)], {
     cwd: mobile,

@@ -51,7 +51,8 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#FFD400' }],
     'expo-localization',
   ],
-  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: '/app' },
+  // Only the web build sets a base path: Expo would put it before a phone's asset paths too.
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
 export default config;

@@ -41,7 +41,10 @@ export function buildWeb() {
   whenChanged('mobile/dist/.built-from', WEB_INPUTS, () => {
     announce('Building the web app (a minute or two the first time)');
     // The web build calls the server that it came from, whatever a phone build is told.
-    expo(['export', '--platform', 'web'], { EXPO_PUBLIC_API_URL: undefined });
+    expo(['export', '--platform', 'web'], {
+      EXPO_PUBLIC_API_URL: undefined,
+      WEB_BASE_PATH: '/app',
+    });
     precompress(join(mobile, 'dist'));
   });
 }

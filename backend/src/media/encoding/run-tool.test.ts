@@ -21,9 +21,9 @@ const idling = (mark) =>
   `-v error -re -f lavfi -i color=s=16x16:r=1:d=600 -metadata title=${mark} -f null -`.split(' ');
 
 function running(mark) {
-  const rows = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,nice=,args='], { encoding: 'utf8' });
-  const row = new RegExp(`(\\d+) +(\\d+) ffmpeg .*${mark}`).exec(rows);
-  return row && { pid: Number(row[1]), nice: Number(row[2]) };
+  const rows = execFileSync('ps', ['-A', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' });
+  const row = new RegExp(`^ *(\\d+) ffmpeg .*${mark}`, 'm').exec(rows);
+  return row && { pid: Number(row[1]) };
 }
 
 test('ffmpeg runs at low priority, and ends when its server is killed', async () => {
@@ -32,8 +32,10 @@ test('ffmpeg runs at low priority, and ends when its server is killed', async ()
     await runTool('ffmpeg', ${JSON.stringify(idling(mark))});`;
   const server = spawn(process.execPath, ['--import', 'tsx', '--input-type=module', '-e', script]);
   onTestFinished(() => void server.kill('SIGKILL'));
-  const { nice } = await until('ffmpeg starts', () => running(mark));
-  expect(nice).toBe(Math.min(19, getPriority() + 10));
+  const { pid } = await until('ffmpeg starts', () => running(mark));
+  expect(getPriority(pid)).toBe(Math.min(19, getPriority() + 10));
+  if (process.platform === 'linux')
+    expect(execFileSync('chrt', ['-p', String(pid)], { encoding: 'utf8' })).toContain('SCHED_IDLE');
   server.kill('SIGKILL');
   await once(server, 'exit');
   await until('ffmpeg ends', () => !running(mark), 20_000);

@@ -5,10 +5,13 @@ import { createInterface } from 'node:readline';
 /**
  * Runs its arguments at low priority, and kills them when standard input closes. The system
  * closes that pipe however this process ends, so not even `kill -9` leaves an encoder behind.
+ *
+ * An encoder's dozens of threads outweigh the server however nice each is, so on Linux they go in
+ * the idle class, which gives way at once.
  */
 const LEASH = `
 exec 3<&0
-nice -n 10 "$@" 3<&- & tool=$!
+/bin/sh -c 'chrt -i -p 0 $$ 2>/dev/null; exec nice -n 10 "$@"' sh "$@" 3<&- & tool=$!
 (read -r _ <&3; kill -KILL $tool) >/dev/null 2>&1 & guard=$!
 wait $tool; status=$?
 { kill $guard; wait $guard; } 2>/dev/null

@@ -9,9 +9,14 @@ import { generated } from './clips';
 import { formatFaults, probeStreams, rungsOf } from './media-probe';
 import { scratchDir } from './scratch';
 
+const words = (line: string) => line.split(/\s+/).filter(Boolean);
+
 /** Makes a file from an ffmpeg command line that has no spaces inside its arguments. */
-export const record = (line: string, extension?: string) =>
-  generated(line.trim().split(/\s+/), extension);
+export const record = (line: string, extension?: string) => generated(words(line), extension);
+
+/** Copies a file's streams into a new one. Its path, which may hold spaces, stays one argument. */
+export const remux = (path: string, { input = '', output = '', extension = 'mp4' }) =>
+  generated([...words(input), '-i', path, '-c', 'copy', ...words(output)], extension);
 
 export const lavfi = (graph: string) => `-f lavfi -i ${graph}`;
 

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { decodeFrames } from '../../../testing/media-probe';
-import { encodingBench, lavfi, record } from '../../../testing/recordings';
+import { encodingBench, lavfi, record, remux } from '../../../testing/recordings';
 
 const { encode, altered } = encodingBench();
 
@@ -94,7 +94,7 @@ describe('size', () => {
     const part = (width, height) =>
       record(`${lavfi(chart(width, height))} -bf 0 -vf ${AS_BT709}`, 'h264');
     const joined = `concat:${await part(128, 72)}|${await part(256, 144)}`;
-    const video = await encode(await record(`-r 30 -i ${joined} -c copy`));
+    const video = await encode(await remux(joined, { input: '-r 30' }));
     expect(video).toMatchObject({ width: 128, height: 72, durationMs: 200 });
   });
 

@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { clip, picture } from '../../../testing/clips';
 import { heicFile } from '../../../testing/heic-file';
-import { encodingBench, lavfi, record } from '../../../testing/recordings';
+import { encodingBench, lavfi, record, remux } from '../../../testing/recordings';
 import { until } from '../../../testing/until';
 import { encodeVideo } from './encode-video';
 import { UnusableVideo } from './unusable-video';
@@ -20,8 +20,7 @@ async function holding(bytes, suffix = '.mp4') {
   return path;
 }
 
-const copied = async (output, extension?) =>
-  record(`-i ${await clip()} -c copy ${output}`, extension);
+const copied = async (output, extension?) => remux(await clip(), { output, extension });
 const indexFirst = () => copied('-movflags +faststart');
 const cut = async (path, keep) => altered(await path, (bytes) => bytes.subarray(0, keep(bytes)));
 const half = (bytes) => bytes.length / 2;

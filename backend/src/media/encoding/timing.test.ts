@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { decodeFrames, decodeSound, SOUND_RATE } from '../../../testing/media-probe';
-import { encodingBench, lavfi, record } from '../../../testing/recordings';
+import { encodingBench, lavfi, record, remux } from '../../../testing/recordings';
 
 const { encode, altered } = encodingBench();
 
@@ -52,7 +52,7 @@ test('an edit list hides what was trimmed away', async () => {
   const whole = await record(
     `${flash({ seconds: 3, at: 2 })} ${beep({ seconds: 3, at: 2 })} -sc_threshold 0`,
   );
-  await expectMoment(await record(`-ss 1.2 -i ${whole} -c copy`), { at: 0.8, seconds: 1.8 });
+  await expectMoment(await remux(whole, { input: '-ss 1.2' }), { at: 0.8, seconds: 1.8 });
 });
 
 test.each([

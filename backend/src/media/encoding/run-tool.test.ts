@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { getPriority } from 'node:os';
 import { join } from 'node:path';
 
@@ -11,6 +11,8 @@ import { until } from '../../../testing/until';
 import { checkFfmpeg } from './check-ffmpeg';
 import { runTool } from './run-tool';
 import { UnusableVideo } from './unusable-video';
+
+const CAP_SYS_ADMIN = 1n << 21n;
 
 const { newPath } = encodingBench();
 
@@ -40,6 +42,22 @@ test('ffmpeg runs at low priority, and ends when its server is killed', async ()
   await once(server, 'exit');
   await until('ffmpeg ends', () => !running(mark), 20_000);
 });
+
+test.runIf(existsSync('/proc/self/autogroup'))(
+  "ffmpeg's scheduling group is nice, and the server's stays as it was",
+  async () => {
+    const groupOf = (pid) => readFileSync(`/proc/${pid}/autogroup`, 'utf8');
+    const [mark, before, stop] = [newPath(), groupOf('self'), new AbortController()];
+    const ended = runTool('ffmpeg', idling(mark), { signal: stop.signal }).catch(() => undefined);
+    onTestFinished(() => (stop.abort(), ended));
+    const { pid } = await until('ffmpeg starts', () => running(mark));
+    expect(groupOf(pid)).not.toBe(before);
+    expect(groupOf('self')).toBe(before);
+    // Without CAP_SYS_ADMIN, the write is refused within 0.1 s of any other on the machine.
+    const capabilities = /CapEff:\s+(\w+)/.exec(readFileSync('/proc/self/status', 'utf8'))[1];
+    if (BigInt(`0x${capabilities}`) & CAP_SYS_ADMIN) expect(groupOf(pid)).toContain('nice 10');
+  },
+);
 
 test('an ffmpeg that is killed from outside says nothing about the file', async () => {
   const mark = newPath();

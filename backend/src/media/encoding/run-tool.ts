@@ -7,10 +7,12 @@ import { createInterface } from 'node:readline';
  * closes that pipe however this process ends, so not even `kill -9` leaves an encoder behind.
  *
  * An encoder's dozens of threads outweigh the server however nice each is, so on Linux they go in
- * the idle class, which gives way at once.
+ * the idle class, which gives way at once. Linux may first share time out between autogroups, so
+ * the encoder is detached into a nice one of its own and does not use up the server's share.
  */
 const LEASH = `
 exec 3<&0
+{ echo 10 >/proc/self/autogroup; } 2>/dev/null
 /bin/sh -c 'chrt -i -p 0 $$ 2>/dev/null; exec nice -n 10 "$@"' sh "$@" 3<&- & tool=$!
 (read -r _ <&3; kill -KILL $tool) >/dev/null 2>&1 & guard=$!
 wait $tool; status=$?
@@ -44,7 +46,10 @@ export async function runTool(
   { signal, cwd, onLine }: ToolOptions = {},
 ): Promise<ToolResult> {
   signal?.throwIfAborted();
-  const child = spawn('/bin/sh', ['-c', LEASH, 'sh', tool, '-hide_banner', ...args], { cwd });
+  const child = spawn('/bin/sh', ['-c', LEASH, 'sh', tool, '-hide_banner', ...args], {
+    cwd,
+    detached: true,
+  });
   const stop = () => child.stdin.destroy();
   signal?.addEventListener('abort', stop);
 

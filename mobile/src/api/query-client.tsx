@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, useEffect } from 'react';
 
@@ -13,6 +13,9 @@ import { restoreSession, useSession } from './session';
 const CACHE_FORMAT = '1';
 const KEEP_MS = 14 * 24 * 3600 * 1000;
 const RETRIES = 2;
+
+// The default is a timer, and Back or a second tap could come before a screen knows it is busy.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
@@ -145,6 +145,17 @@ test.each(['rate_limited', 'internal'])(
     expectKept();
   },
 );
+
+test('Back is refused from the very press, before any timer has fired', async () => {
+  api.on('deleteAccount', neverAnswer);
+  await type(FIELD, 'DELETE');
+  fireEvent.press(button(CONFIRM));
+  await act(async () => jest.runAllTicks());
+  expect(button(CONFIRM)).toBeDisabled();
+  act(() => router.back());
+  await pass();
+  expect(app.getPathname()).toBe('/delete-account');
+});
 
 test('after a lost reply it asks again, and reports the deletion', async () => {
   api.on('deleteAccount', () => api.calls('deleteAccount').length === 1 && loseConnection());

@@ -83,6 +83,8 @@ test('Sign-in explains an invalid number, no network and a rate limit', async ({
 
 test('a refused access token is refreshed once, unnoticed', async ({ page, server }) => {
   await signInOnPage(page, server);
+  // Leaves the app, or replies to its first requests could pass for the next launch's.
+  await page.goto(`${server.url}/health`);
   await spoilTokens(page, 'accessToken');
   const refreshes: string[] = [];
   page.on('request', (sent) => sent.url().endsWith('/auth/refresh') && refreshes.push(sent.url()));
@@ -92,7 +94,7 @@ test('a refused access token is refreshed once, unnoticed', async ({ page, serve
       page.waitForResponse((reply) => reply.url().endsWith(path) && reply.ok()),
     ),
   );
-  await page.reload();
+  await page.goto(`${server.url}/app/`);
   await loaded;
   await expect(tab(page, 'Home')).toBeVisible();
   expect(refreshes).toHaveLength(1);
